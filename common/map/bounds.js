@@ -64,6 +64,16 @@ export function containsBounds(outerBounds, innerBounds) {
   );
 }
 
+/** Tells whether `point` lies in `bounds`. */
+export function containsPoint(bounds, point) {
+  return (
+    point[0] >= bounds[0] &&
+    point[1] >= bounds[1] &&
+    point[0] <= bounds[2] &&
+    point[1] <= bounds[3]
+  );
+}
+
 /** Returns the longer side of `bounds`. */
 export function getBoundsSize(bounds) {
   return Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1]);
