@@ -7,6 +7,12 @@ import {
   TILE_SIZE_DP,
   unprojectPoint,
 } from "@fieldpeg/common/map/mercator.js";
+import {
+  getScreenOffset,
+  getWorldPoint,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from "./world-camera.js";
 
 /**
  * @typedef {object} Camera
@@ -17,18 +23,24 @@ import {
 
 /** @typedef {{ width: number, height: number }} Viewport In dp. */
 
-/** The whole world is one tile. */
-export const MIN_ZOOM = 0;
-
-/** About 1:80 on a phone at 48° N. */
-export const MAX_ZOOM = 23;
+export { MAX_ZOOM, MIN_ZOOM };
 
 const DEFAULT_FIT_MAX_ZOOM = 19;
 
-function rotateVector(x, y, degrees) {
-  const cosine = Math.cos((degrees * Math.PI) / 180);
-  const sine = Math.sin((degrees * Math.PI) / 180);
-  return [x * cosine - y * sine, x * sine + y * cosine];
+/**
+ * Converts a camera to the form that gestures change on the UI thread.
+ *
+ * @param {Camera} camera
+ * @returns {import("./world-camera.js").WorldCamera}
+ */
+export function toWorldCamera({ center, zoom, bearing }) {
+  const [x, y] = projectPosition(center);
+  return { x, y, zoom, bearing };
+}
+
+/** The inverse of `toWorldCamera`. */
+export function fromWorldCamera({ x, y, zoom, bearing }) {
+  return { center: unprojectPoint([x, y]), zoom, bearing };
 }
 
 /**
@@ -37,13 +49,9 @@ function rotateVector(x, y, degrees) {
  * @param {{ camera: Camera, viewport: Viewport, position: number[] }} options
  */
 export function getScreenPoint({ camera, viewport, position }) {
-  const worldSizeDp = getWorldSizeDp(camera.zoom);
-  const center = projectPosition(camera.center);
-  const point = projectPosition(position);
-  const offset = rotateVector(
-    (point[0] - center[0]) * worldSizeDp,
-    (point[1] - center[1]) * worldSizeDp,
-    -camera.bearing,
+  const offset = getScreenOffset(
+    toWorldCamera(camera),
+    projectPosition(position),
   );
   return [viewport.width / 2 + offset[0], viewport.height / 2 + offset[1]];
 }
@@ -54,17 +62,11 @@ export function getScreenPoint({ camera, viewport, position }) {
  * @param {{ camera: Camera, viewport: Viewport, point: number[] }} options
  */
 export function getPosition({ camera, viewport, point }) {
-  const worldSizeDp = getWorldSizeDp(camera.zoom);
-  const center = projectPosition(camera.center);
-  const offset = rotateVector(
+  const offset = [
     point[0] - viewport.width / 2,
     point[1] - viewport.height / 2,
-    camera.bearing,
-  );
-  return unprojectPoint([
-    center[0] + offset[0] / worldSizeDp,
-    center[1] + offset[1] / worldSizeDp,
-  ]);
+  ];
+  return unprojectPoint(getWorldPoint(toWorldCamera(camera), offset));
 }
 
 /**

@@ -1,6 +1,4 @@
-import { getMetersPerDp } from "./camera.js";
-
-const METERS_PER_INCH = 0.0254;
+import { getExactScale } from "@fieldpeg/common/map/scale-range.js";
 
 /**
  * Returns ground meters per screen meter at the map center, rounded to 2 significant figures.
@@ -10,7 +8,11 @@ const METERS_PER_INCH = 0.0254;
  * @param {number} options.dpPerInch The physical size of the device's layout unit.
  */
 export function getScaleDenominator({ camera, dpPerInch }) {
-  const denominator = (getMetersPerDp(camera) * dpPerInch) / METERS_PER_INCH;
+  const denominator = getExactScale({
+    zoom: camera.zoom,
+    latitude: camera.center[1],
+    dpPerInch,
+  });
   return Number(denominator.toPrecision(2));
 }
 
@@ -35,4 +37,16 @@ export function getScaleBarMeters({ metersPerDp, maxWidthDp }) {
   const powerOfTen = 10 ** Math.floor(Math.log10(maxMeters));
   const lengths = [5 * powerOfTen, 2 * powerOfTen];
   return lengths.find((length) => length <= maxMeters) ?? powerOfTen;
+}
+
+/**
+ * Formats a length from `getScaleBarMeters` as "50 cm", "200 m" or "5 km".
+ *
+ * @param {number} meters
+ */
+export function formatScaleBarLength(meters) {
+  if (meters < 1) return `${Math.round(meters * 100)} cm`;
+  return meters < 1000
+    ? `${meters} m`
+    : `${(meters / 1000).toLocaleString("en-US")} km`;
 }
