@@ -1,0 +1,125 @@
+import { existsSync } from "node:fs";
+
+import { GdalError, loadGdal } from "../gdal/load-gdal.js";
+import {
+  OPEN_VECTOR,
+  openGdalDataset,
+  translateVector,
+} from "../gdal/run-utility.js";
+import { openDatabase, quoteIdentifier } from "../geopackage/open-database.js";
+import { checkFeatureCount } from "./check-feature-count.js";
+import { listConversionInputs } from "./list-conversion-inputs.js";
+import { createSourceError, ENCODING_ADVICE } from "./source-error.js";
+
+/** GDAL's default, `fid`, would take over an attribute of that name. */
+const GENERATED_KEY_NAME = "fieldpeg_fid";
+/** Warnings about GeoPackage conformance and options, which lose no data. */
+const HARMLESS_WARNING_PATTERN =
+  /not normally allowed by the GeoPackage|Registering non-standard|does not support open option|Several features with id|does not support layer name|measured/i;
+const ENCODING_WARNING_PATTERN = /Recode from|couldn't be converted correctly/;
+
+function convertInput({ gdal, input, outputPath, filePath }) {
+  const source = openGdalDataset(gdal, {
+    ...input,
+    kind: OPEN_VECTOR,
+    drivers: [input.driver],
+  });
+  try {
+    for (
+      let index = 0;
+      index < gdal.call("GDALDatasetGetLayerCount", source);
+      index += 1
+    ) {
+      checkFeatureCount(
+        gdal.call(
+          "OGR_L_GetFeatureCount",
+          gdal.call("GDALDatasetGetLayer", source, index),
+          0,
+        ),
+        filePath,
+      );
+    }
+    const args = ["-f", "GPKG", "-lco", "SPATIAL_INDEX=NO", "-gt", "unlimited"];
+    if (existsSync(outputPath)) args.push("-update");
+    if (input.layerName) args.push("-nln", input.layerName);
+    if (!input.hasOwnKey)
+      args.push(
+        "-unsetFid",
+        "-lco",
+        `FID=${GENERATED_KEY_NAME}`,
+        "-lco",
+        "GEOMETRY_NAME=geom",
+      );
+    translateVector(gdal, {
+      source,
+      outputPath: gdal.mountFile(outputPath),
+      args,
+    });
+  } finally {
+    gdal.call("GDALClose", source);
+  }
+}
+
+/** GDAL reads malformed WKT as a null geometry, without an error. */
+function checkWktRows({ input, outputPath, filePath }) {
+  const database = openDatabase(outputPath, { readOnly: true });
+  const emptyRows = database
+    .prepare(
+      `SELECT ${GENERATED_KEY_NAME} AS fid FROM ${quoteIdentifier(input.layerName)} WHERE geom IS NULL`,
+    )
+    .all();
+  database.close();
+  const rowNumber = emptyRows
+    .map(({ fid }) => input.geometryRowNumbers[fid - 1])
+    .find(Boolean);
+  if (rowNumber)
+    throw createSourceError(
+      filePath,
+      `row ${rowNumber}: the geometry is not valid WKT.`,
+    );
+}
+
+/**
+ * Converts a vector file to a GeoPackage in the same CRS, so that one reader
+ * serves every format.
+ *
+ * @param {object} options The members of a source in fieldpeg.json, and:
+ * @param {string} options.filePath
+ * @param {string} options.outputPath
+ * @param {(fileName: string) => string} options.createTemporaryPath
+ * @param {(message: string) => void} options.addNote
+ */
+export async function convertToGeoPackage({ outputPath, ...options }) {
+  const { filePath, encoding, addNote } = options;
+  const gdal = await loadGdal();
+  const inputs = listConversionInputs({ ...options, gdal });
+  if (inputs.length === 0)
+    throw createSourceError(filePath, "holds no layers.");
+  gdal.call("CPLSetConfigOption", "DXF_ENCODING", encoding ?? 0);
+  gdal.call("CPLSetConfigOption", "OGR_SQLITE_SYNCHRONOUS", "OFF");
+
+  for (const input of inputs) {
+    const logLines = [];
+    gdal.captureLog(logLines, () =>
+      convertInput({ gdal, input, outputPath, filePath }),
+    );
+    const listMessages = (pattern) =>
+      logLines.flatMap(
+        (line) => pattern.exec(gdal.restoreHostPaths(line))?.[1] ?? [],
+      );
+    // GDAL continues after an unreadable feature, and only logs it.
+    const [errorMessage] = listMessages(/^ERROR \d+: (.*)/);
+    if (errorMessage) throw new GdalError(errorMessage);
+    const warnings = listMessages(/^Warning \d+: (.*)/).filter(
+      (warning) => !HARMLESS_WARNING_PATTERN.test(warning),
+    );
+    if (warnings.some((warning) => ENCODING_WARNING_PATTERN.test(warning))) {
+      throw createSourceError(
+        filePath,
+        `its text cannot be decoded. ${ENCODING_ADVICE}`,
+      );
+    }
+    if (input.geometryRowNumbers) checkWktRows({ input, outputPath, filePath });
+    if (warnings.length > 0) addNote(`GDAL warns: ${warnings[0]}`);
+  }
+}
