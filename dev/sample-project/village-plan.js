@@ -1,0 +1,201 @@
+// Coordinates are `[east, north]` in meters from the village center.
+
+/** Each street starts at its lowest point, so that its sewer drains into an earlier street. */
+export const STREETS = [
+  {
+    name: "Hauptstraße",
+    kind: "main",
+    controlPoints: [
+      [-290, -70],
+      [-200, -48],
+      [-100, -12],
+      [0, 0],
+      [100, -8],
+      [195, 14],
+      [290, 62],
+    ],
+  },
+  {
+    name: "Kirchgasse",
+    kind: "local",
+    controlPoints: [
+      [0, 0],
+      [-2, 96],
+      [-16, 190],
+      [6, 280],
+      [40, 350],
+    ],
+  },
+  {
+    name: "Mühlweg",
+    kind: "local",
+    controlPoints: [
+      [0, 0],
+      [4, -96],
+      [26, -185],
+      [18, -262],
+      [-16, -340],
+    ],
+  },
+  {
+    name: "Lindenstraße",
+    kind: "local",
+    controlPoints: [
+      [-2, 96],
+      [90, 88],
+      [165, 106],
+      [225, 140],
+    ],
+  },
+  {
+    name: "Schulstraße",
+    kind: "local",
+    controlPoints: [
+      [-2, 96],
+      [-110, 82],
+      [-180, 62],
+      [-245, 42],
+    ],
+  },
+  {
+    name: "Am Rebberg",
+    kind: "local",
+    controlPoints: [
+      [-16, 190],
+      [60, 186],
+      [125, 196],
+      [175, 224],
+    ],
+  },
+  {
+    name: "Im Winkel",
+    kind: "local",
+    controlPoints: [
+      [-16, 190],
+      [-90, 184],
+      [-160, 168],
+    ],
+  },
+  {
+    name: "Gartenstraße",
+    kind: "local",
+    controlPoints: [
+      [4, -96],
+      [-80, -108],
+      [-150, -134],
+      [-215, -152],
+    ],
+  },
+  {
+    name: "Brunnenweg",
+    kind: "local",
+    controlPoints: [
+      [4, -96],
+      [100, -104],
+      [175, -92],
+      [240, -68],
+    ],
+  },
+];
+
+export const STREAM = {
+  name: "Mühlbach",
+  controlPoints: [
+    [330, -170],
+    [230, -196],
+    [130, -262],
+    [18, -268],
+    [-90, -236],
+    [-200, -262],
+    [-330, -236],
+  ],
+};
+
+/** Later areas are drawn over earlier ones. */
+export const LAND_AREAS = [
+  {
+    use: "meadow",
+    ring: [
+      [-330, -440],
+      [330, -440],
+      [330, 440],
+      [-330, 440],
+    ],
+  },
+  {
+    use: "field",
+    ring: [
+      [-330, -440],
+      [-190, -440],
+      [-176, -290],
+      [-330, -268],
+    ],
+  },
+  {
+    use: "field",
+    ring: [
+      [-184, -440],
+      [-76, -440],
+      [-66, -272],
+      [-170, -288],
+    ],
+  },
+  {
+    use: "field",
+    ring: [
+      [70, -440],
+      [196, -440],
+      [182, -268],
+      [84, -304],
+    ],
+  },
+  {
+    use: "field",
+    ring: [
+      [202, -440],
+      [330, -440],
+      [330, -204],
+      [188, -264],
+    ],
+  },
+  {
+    use: "vineyard",
+    name: "Rebberg",
+    ring: [
+      [70, 246],
+      [150, 268],
+      [236, 214],
+      [330, 150],
+      [330, 440],
+      [130, 440],
+    ],
+  },
+  {
+    use: "forest",
+    name: "Eichwald",
+    ring: [
+      [-330, 110],
+      [-262, 128],
+      [-216, 206],
+      [-150, 242],
+      [-84, 250],
+      [-58, 330],
+      [-10, 396],
+      [10, 440],
+      [-330, 440],
+    ],
+  },
+  {
+    use: "water",
+    name: "Mühlweiher",
+    isRounded: true,
+    ring: [
+      [112, -262],
+      [140, -270],
+      [176, -244],
+      [186, -214],
+      [160, -204],
+      [122, -226],
+    ],
+  },
+];
