@@ -1,3 +1,4 @@
+import { getGeometryParts } from "../map/geometry-parts.js";
 import {
   findRingIntersection,
   isPositionInRing,
@@ -22,13 +23,6 @@ const TOO_FEW_VERTICES_MESSAGES = {
 /** Returns "point", "line" or "polygon"; "none" for null or any other type. */
 export function getGeometryType(geometry) {
   return GEOJSON_TYPES.get(geometry?.type)?.geometryType ?? "none";
-}
-
-/** Returns the coordinates of each part; a single geometry has one part. */
-export function getGeometryParts(geometry) {
-  return geometry.type.startsWith("Multi")
-    ? geometry.coordinates
-    : [geometry.coordinates];
 }
 
 /**
@@ -63,9 +57,10 @@ export function validateGeometry({ geometryType, geometry }) {
     return { message: "This shape does not fit the layer." };
   }
   const parts = getGeometryParts(geometry);
-  if (parts.length === 0)
+  if (parts.length === 0 || parts.some((paths) => paths.length === 0))
     return { message: TOO_FEW_VERTICES_MESSAGES[geometryType] };
-  if (geometryType === "line") return validateVertexCounts(parts, "line", 2);
+  if (geometryType === "line")
+    return validateVertexCounts(parts.flat(), "line", 2);
   if (geometryType === "polygon") return validatePolygons(parts);
   return null;
 }
