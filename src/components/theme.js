@@ -46,3 +46,22 @@ export const sizes = {
 
 /** Lifts a control or a sheet off the map. */
 export const shadow = { boxShadow: "0 1px 6px rgba(20, 32, 43, 0.35)" };
+
+/** Centers content and caps its width on a tablet. */
+export const contentColumn = {
+  width: "100%",
+  maxWidth: sizes.contentMaxWidth,
+  alignSelf: "center",
+};
+
+/** The border and layout that every input shares. */
+export const inputBox = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: 8,
+  paddingLeft: 12,
+  borderWidth: 1,
+  borderColor: colors.outline,
+  borderRadius: sizes.radius,
+  backgroundColor: colors.surface,
+};
