@@ -1,0 +1,1 @@
+export { FeatureListScreen as default } from "../../../screens/feature-list/FeatureListScreen.js";

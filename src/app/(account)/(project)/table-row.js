@@ -1,0 +1,1 @@
+export { TableRowScreen as default } from "../../../screens/feature-list/TableRowScreen.js";

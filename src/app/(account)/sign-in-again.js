@@ -1,0 +1,1 @@
+export { SignInAgainScreen as default } from "../../screens/sign-in/SignInAgainScreen.js";

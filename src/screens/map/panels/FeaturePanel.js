@@ -1,0 +1,50 @@
+import { Sheet } from "../../../components/Sheet.js";
+import {
+  useRecords,
+  useWorkspace,
+} from "../../../contexts/WorkspaceContext.js";
+import { getFeatureTitle } from "../../../lib/feature-text.js";
+import { joinCaption } from "../../../lib/formatting.js";
+import { FeatureActions } from "../../records/FeatureActions.js";
+import { FeatureDetail } from "../../records/FeatureDetail.js";
+import { MissingRecord } from "../../records/MissingRecord.js";
+
+/** Feature detail, as a sheet. */
+export function FeaturePanel({ layerId, id, onClose }) {
+  const { manifest, getLayer } = useWorkspace();
+  const layer = getLayer(layerId);
+  const feature = useRecords().mapSource.getFeature(layerId, id);
+  if (!feature) {
+    return (
+      <Sheet title={layer.name} onClose={onClose}>
+        <MissingRecord />
+      </Sheet>
+    );
+  }
+
+  const title = getFeatureTitle({
+    layer,
+    feature,
+    keyLists: manifest.keyLists,
+  });
+  return (
+    <Sheet
+      title={title}
+      subtitle={joinCaption(
+        layer.name,
+        feature.author && `changed by ${feature.author}`,
+      )}
+      actions={
+        <FeatureActions
+          layer={layer}
+          feature={feature}
+          title={title}
+          onDeleted={onClose}
+        />
+      }
+      onClose={onClose}
+    >
+      <FeatureDetail layer={layer} feature={feature} />
+    </Sheet>
+  );
+}
