@@ -2,6 +2,7 @@ import { createRequire } from "node:module";
 
 import { Command } from "commander";
 
+import { addServerCommands } from "./commands/add-server-commands.js";
 import { addBuildCommand } from "./commands/build.js";
 import { addInitCommand } from "./commands/init.js";
 import { addInspectCommand } from "./commands/inspect.js";
@@ -36,5 +37,6 @@ export function createProgram(context) {
   addInitCommand(program, context);
   addBuildCommand(program, context);
   addInspectCommand(program, context);
+  addServerCommands(program, context);
   return program;
 }

@@ -48,6 +48,7 @@ export function createTransport({ baseUrl, getToken, adapter }) {
     headers,
     isFileTransfer = false,
     timeoutMs = REQUEST_TIMEOUT_MS,
+    onUploadedBytes,
     ...config
   }) {
     const controller = new AbortController();
@@ -60,9 +61,11 @@ export function createTransport({ baseUrl, getToken, adapter }) {
       timer = setTimeout(abortRequest, timeoutMs);
     }
     let isSettled = false;
-    function handleProgress() {
+    function handleProgress({ upload, loaded }) {
       // axios throttles progress events, so the last can follow the response.
-      if (!isSettled) restartTimer();
+      if (isSettled) return;
+      restartTimer();
+      if (upload) onUploadedBytes?.(loaded);
     }
 
     restartTimer();

@@ -48,6 +48,7 @@ export async function createRecoveryFile({
     userId,
     projectId,
     deviceId,
+    ...replica.syncStore.getClientState(),
     itemChains,
     discarded,
   };

@@ -82,6 +82,7 @@ export function createSyncSession({
     return page;
   }
 
+  /** Asks which held revisions the server lacks, and lets the store make them pending again. */
   async function recoverFromRestore() {
     const heldRevisions = Array.from(store.listHeldRevisions());
     const missingIds = new Set();
@@ -121,5 +122,5 @@ export function createSyncSession({
     }
   }
 
-  return { pushChanges, pullChanges, runWithRecovery };
+  return { pushChanges, pullChanges, recoverFromRestore, runWithRecovery };
 }

@@ -1,13 +1,16 @@
 import { ERROR_CODES } from "@fieldpeg/common/api/error-codes.js";
 import { validateAttributes } from "@fieldpeg/common/validation/validate-attributes.js";
-import { validateGeometry } from "@fieldpeg/common/validation/validate-geometry.js";
+import {
+  getGeometryType,
+  validateGeometry,
+} from "@fieldpeg/common/validation/validate-geometry.js";
 import { hasRole } from "../accounts/access-control.js";
 
 const NOTE_GEOMETRY_TYPES = {
-  text: "point",
-  point: "point",
-  line: "line",
-  area: "polygon",
+  text: "Point",
+  point: "Point",
+  line: "LineString",
+  area: "Polygon",
 };
 
 const tablesByManifest = new WeakMap();
@@ -25,7 +28,7 @@ const tablesByManifest = new WeakMap();
  */
 export function checkRules({ mutation, user, manifests, testPattern }) {
   const { layerId, packageVersion, content } = mutation;
-  if (layerId === null) return { violations: listNoteViolations(content) };
+  if (layerId === null) return checkNote(content);
   if (packageVersion === null) {
     return hasRole(user, "editor")
       ? {}
@@ -114,9 +117,16 @@ function listFeatureViolations({
   );
 }
 
-function listNoteViolations({ deleted, kind, geometry }) {
-  if (deleted || (kind === "text" && geometry === null)) return [];
-  return listGeometryViolations(NOTE_GEOMETRY_TYPES[kind], geometry);
+function checkNote({ deleted, kind, geometry }) {
+  if (deleted || (kind === "text" && geometry === null)) return {};
+  const expectedType = NOTE_GEOMETRY_TYPES[kind];
+  const error =
+    geometry?.type === expectedType
+      ? validateGeometry({ geometryType: getGeometryType(geometry), geometry })
+      : {
+          message: `A note of kind "${kind}" needs a ${expectedType} geometry`,
+        };
+  return error ? { rejection: { message: error.message } } : {};
 }
 
 function listGeometryViolations(geometryType, geometry) {
