@@ -9,6 +9,7 @@ import { ExpressionError } from "./tokenize-expression.js";
 /**
  * @typedef {object} ExpressionScope
  * @property {string[]} fieldNames
+ * @property {string | null} [primaryKey] The field that `$id` reads.
  * @property {Map<string, unknown>} [variables] Constants, by name without the `@`.
  * @property {Map<string, string>} [virtualFields] Expression texts by field name.
  * @property {(fieldName: string) => object[] | undefined} [getKeyListEntries]
@@ -54,6 +55,10 @@ function createNode(operator, operands) {
       ? createNode("case", rest)
       : (rest[0] ?? ["literal", null]);
   }
+  const hasNullOperand = operands.some(
+    (operand) => isLiteral(operand) && operand[1] === null,
+  );
+  if (operator === "=" && hasNullOperand) return ["literal", null];
   const node = [operator, ...operands];
   const isConstant =
     operands.length > 0 &&
@@ -87,6 +92,10 @@ function resolveCall(name, operands, scope) {
     case "$length":
     case "$perimeter":
       return [`geodesic_${name.slice(1)}`, ["geometry"]];
+    case "$id":
+      return scope.primaryKey
+        ? ["field", scope.primaryKey]
+        : createNode(name, []);
     case "$z":
       return ["z", ["geometry"]];
     case "uuid":
@@ -102,6 +111,8 @@ function resolveVariable(name, { variables }) {
   if (USER_VARIABLE_PATTERN.test(name)) return ["variable", "user_name"];
   if (GEOMETRY_VARIABLES.includes(name)) return ["geometry"];
   if (variables?.has(name)) return ["literal", variables.get(name)];
+  // Outside a print layout these are null in QGIS too.
+  if (/^(atlas|layout)_/.test(name)) return ["literal", null];
   if (/^(position|gnss)_/.test(name))
     throw new ExpressionError("GNSS variables are not supported");
   throw new ExpressionError(`@${name} is not supported`);

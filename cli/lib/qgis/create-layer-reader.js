@@ -32,6 +32,7 @@ export function createLayerReader({
     readExpression(text, { consequence, fieldName, variables = {} }) {
       const result = translateFieldOrExpression(text, {
         ...scope,
+        primaryKey: table.primaryKey,
         variables: new Map([
           ...qgisLayer.variables,
           ["layer_name", qgisLayer.name],

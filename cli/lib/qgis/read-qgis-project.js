@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { decodeText } from "../sources/decode-text.js";
-import { readZippedDocument } from "../sources/read-zip.js";
+import { readZippedDocuments } from "../sources/read-zip.js";
 import { createSourceError } from "../sources/source-error.js";
 import { listLookups } from "./form/find-lookup.js";
 import { parseDataSource } from "./parse-data-source.js";
@@ -57,7 +57,7 @@ function readRoot(filePath) {
       `the file was not found in ${path.dirname(filePath)}.`,
     );
   const bytes = /z$/i.test(filePath)
-    ? readZippedDocument(filePath, ".qgs")
+    ? readZippedDocuments(filePath, ".qgs")[0]
     : readFileSync(filePath);
   const root = parseElements(decodeText({ bytes, filePath }), filePath);
   if (root.name !== "qgis")

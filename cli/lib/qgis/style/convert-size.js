@@ -6,6 +6,8 @@ const MM_PER_UNIT = new Map([
   ["Point", 25.4 / 72],
   ["Inch", 25.4],
 ]);
+/** A phone shows 160 dp an inch, so a millimeter of its screen is more than a symbol millimeter. */
+const PHONE_MAGNIFICATION = 160 / 96;
 const METERS_PER_DEGREE = 111_320;
 const MAX_SIZE_DP = 64;
 /** The scale at which crews mostly work. */
@@ -41,7 +43,10 @@ function convertGroundSize({ meters, scale, limits = "" }) {
     ? Math.max(Math.min(scale, minScale || Infinity), maxScale || 1)
     : scale;
   return Math.min(
-    Math.max((meters * 1000) / limitedScale, (hasMinSize && minSizeMm) || 0),
+    Math.max(
+      (meters * 1000 * PHONE_MAGNIFICATION) / limitedScale,
+      (hasMinSize && minSizeMm) || 0,
+    ),
     (hasMaxSize && maxSizeMm) || Infinity,
   );
 }

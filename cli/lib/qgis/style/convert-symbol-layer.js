@@ -35,7 +35,9 @@ const SIMILAR_MARKER_SHAPES = [
 ];
 /** A hatch or pattern is drawn as a tint of its colour. */
 const PATTERN_OPACITY = 0.25;
+const DECORATION_SIZE_DP = 3;
 const SIZE_PROPERTY_NAMES = {
+  interval: ["interval_unit", "interval_map_unit_scale"],
   line_width: ["line_width_unit", "width_map_unit_scale"],
   outline_width: ["outline_width_unit", "outline_width_map_unit_scale"],
   size: ["size_unit", "size_map_unit_scale"],
@@ -181,16 +183,20 @@ function convertPatternFill(options) {
 
 function convertDecoratedLine(options) {
   options.addNote(
-    "Lines of markers, hashes or arrows are drawn as dashed lines.",
+    "Lines of markers, hashes or arrows are drawn as plain or dashed lines.",
   );
   const paint = readPaint(findMainColor(options), options.opacity);
+  const markerSizeDp =
+    options.subSymbols[0]?.markerSizeDp || DECORATION_SIZE_DP;
+  const gapDp =
+    (readSize(options, "interval") || 2 * markerSizeDp) - markerSizeDp;
+  // Markers that touch merge into a band. A dash as wide as a lone marker would look heavier than it.
+  const pen =
+    gapDp > 0
+      ? { strokeWidthDp: markerSizeDp / 2, dashDp: [markerSizeDp, gapDp] }
+      : { strokeWidthDp: markerSizeDp };
   return (
-    paint && {
-      strokeColor: paint.color,
-      strokeOpacity: paint.opacity,
-      strokeWidthDp: 1.5,
-      dashDp: [4, 3],
-    }
+    paint && { strokeColor: paint.color, strokeOpacity: paint.opacity, ...pen }
   );
 }
 

@@ -8,7 +8,7 @@ import {
   readScale,
 } from "../xml-elements.js";
 import { chooseScale, convertSize, isGroundUnit } from "./convert-size.js";
-import { findTypicalValue, listOverrides } from "./data-defined.js";
+import { listOverrides } from "./data-defined.js";
 import { flattenRules } from "./flatten-rules.js";
 import { readColor } from "./read-color.js";
 
@@ -20,6 +20,10 @@ const CAPITALIZATION_FUNCTIONS = new Map([
 ]);
 const MIN_TEXT_SIZE_DP = 9;
 const MAX_HALO_WIDTH_DP = 3;
+const LIGHT_COLOR_PATTERN = /^#([c-f].){2}/;
+/** The value of `@map_scale` in labels, whose text is computed once. */
+const LABEL_SCALE = 1000;
+const UNIFORM_LABEL_NOTE = "All labels have one colour, size and placement.";
 
 /** Qt 5 weights run from 0 to 99, and Qt 6 weights from 100 to 900. */
 function isBoldWeight(weight) {
@@ -40,107 +44,104 @@ function readScaleRange({ settings, minScale, maxScale }) {
     : { minScale, maxScale };
 }
 
-function readLabelRule(rule, reader) {
-  const range = readScaleRange(rule);
-  const scale = chooseScale(range);
-  const overrides = listOverrides(findElement(rule.settings, "dd_properties"));
-  const { fieldName = "", capitalization } = findAttributes(
+function readLabelRule(rule, { readExpression, addNote }) {
+  const { fieldName, capitalization } = findAttributes(
     rule.settings,
     "text-style",
   );
-  const readExpression = (text, consequence) =>
-    reader.readExpression(text, {
-      consequence,
-      variables: { map_scale: scale },
-    });
-  function readOverride(name) {
-    const override = overrides.find((candidate) => candidate.name === name);
-    return override
-      ? readExpression(
-          override.text,
-          "A data-defined label setting is left out",
-        )
-      : null;
-  }
-
-  const text = readExpression(fieldName, "Labels are left out");
+  const variables = { map_scale: LABEL_SCALE };
+  const text = readExpression(fieldName, {
+    consequence: "Labels are left out",
+    variables,
+  });
   if (!text) return [];
+
+  const overrides = listOverrides(findElement(rule.settings, "dd_properties"));
+  const conditionText =
+    overrides.find(({ name }) => name === "Show")?.text ?? "";
+  const condition =
+    conditionText &&
+    readExpression(conditionText, {
+      consequence: "Labels are always shown",
+      variables,
+    });
   if (overrides.some(({ name }) => name !== "Show"))
-    reader.addNote("All labels have one colour, size and placement.");
-  if (
-    [fieldName, ...overrides.map((override) => override.text)].some((source) =>
-      source.includes("@map_scale"),
-    )
-  ) {
-    reader.addNote(
-      `Labels read at every scale as they do at 1:${Math.round(scale)}.`,
-    );
-  }
+    addNote(UNIFORM_LABEL_NOTE);
+  if ((fieldName + conditionText).includes("@map_scale"))
+    addNote(`Labels read at every scale as they do at 1:${LABEL_SCALE}.`);
   const capitalize = CAPITALIZATION_FUNCTIONS.get(capitalization);
   return {
-    ...range,
-    scale,
+    ...readScaleRange(rule),
     settings: rule.settings,
     text: capitalize ? [capitalize, text] : text,
-    filter: intersectFilters([rule.filter, readOverride("Show")]),
-    colorExpression: readOverride("Color"),
+    filter: intersectFilters([
+      rule.filter,
+      condition && ["coalesce", condition, ["literal", true]],
+    ]),
+    hasVariableColor: overrides.some(
+      ({ name }) => name === "Color" || name === "BufferColor",
+    ),
   };
 }
 
-function readAppearance(
-  { settings, scale, filter, colorExpression },
-  { table, qgisLayer, addNote },
-) {
-  const style = findAttributes(settings, "text-style");
+function readColors({ settings, readSize, addNote }) {
+  const color =
+    readColor(findAttributes(settings, "text-style").textColor)?.color ??
+    "#000000";
   const buffer = {
     ...findAttributes(settings, "text-buffer"),
     ...findAttributes(settings, "text-style/text-buffer"),
   };
   const background = findAttributes(settings, "text-style/background");
+  const contrastColor = LIGHT_COLOR_PATTERN.test(color) ? "#000000" : "#ffffff";
+  if (isTrue(buffer.bufferDraw)) {
+    const haloWidthDp = Math.min(
+      readSize(buffer.bufferSize, buffer.bufferSizeUnits) / 2,
+      MAX_HALO_WIDTH_DP,
+    );
+    return {
+      color,
+      haloColor: readColor(buffer.bufferColor)?.color ?? contrastColor,
+      haloWidthDp,
+    };
+  }
+  if (isTrue(background.shapeDraw)) {
+    addNote("Label backgrounds are drawn as halos.");
+    return {
+      color,
+      haloColor: readColor(background.shapeFillColor)?.color ?? contrastColor,
+      haloWidthDp: MAX_HALO_WIDTH_DP,
+    };
+  }
+  // Every label gets a halo, since crews read the map in sunlight.
+  return { color, haloColor: contrastColor, haloWidthDp: 1 };
+}
+
+function readAppearance(rule, { qgisLayer, addNote }) {
+  const { settings } = rule;
+  const {
+    fontSize,
+    fontSizeUnit = "Point",
+    fontWeight,
+    forcedBold,
+    namedStyle = "",
+  } = findAttributes(settings, "text-style");
   const readSize = (text, unit) =>
     convertSize({
       size: readNumber(text, 0),
       unit,
-      scale,
+      scale: chooseScale(rule),
       usesDegrees: qgisLayer.project.usesDegrees,
     });
-  const typicalColor =
-    colorExpression &&
-    readColor(findTypicalValue({ expression: colorExpression, table, filter }));
-  if (isGroundUnit(style.fontSizeUnit))
-    addNote("All labels have one colour, size and placement.");
-
-  const color =
-    (typicalColor ?? readColor(style.textColor))?.color ?? "#000000";
-  // Every label gets a halo, since crews read the map in sunlight.
-  const isLight = /^#([c-f].){2}/.test(color);
-  let halo = { haloColor: isLight ? "#000000" : "#ffffff", haloWidthDp: 1 };
-  if (isTrue(buffer.bufferDraw)) {
-    halo = {
-      haloColor: readColor(buffer.bufferColor)?.color ?? halo.haloColor,
-      haloWidthDp: Math.min(
-        readSize(buffer.bufferSize, buffer.bufferSizeUnits) / 2,
-        MAX_HALO_WIDTH_DP,
-      ),
-    };
-  } else if (isTrue(background.shapeDraw)) {
-    addNote("Label backgrounds are drawn as halos.");
-    halo = {
-      haloColor: readColor(background.shapeFillColor)?.color ?? halo.haloColor,
-      haloWidthDp: MAX_HALO_WIDTH_DP,
-    };
-  }
+  if (isGroundUnit(fontSizeUnit)) addNote(UNIFORM_LABEL_NOTE);
   return {
-    color,
-    sizeDp: Math.max(
-      readSize(style.fontSize, style.fontSizeUnit ?? "Point"),
-      MIN_TEXT_SIZE_DP,
-    ),
+    sizeDp: Math.max(readSize(fontSize, fontSizeUnit), MIN_TEXT_SIZE_DP),
     isBold:
-      isBoldWeight(readNumber(style.fontWeight, 0)) ||
-      isTrue(style.forcedBold) ||
-      /bold/i.test(style.namedStyle ?? ""),
-    ...halo,
+      isBoldWeight(readNumber(fontWeight, 0)) ||
+      isTrue(forcedBold) ||
+      /bold/i.test(namedStyle),
+    // Where the colour carries a meaning, the neutral default misleads less than any one of them.
+    ...(!rule.hasVariableColor && readColors({ settings, readSize, addNote })),
   };
 }
 

@@ -31,6 +31,8 @@ const OVERRIDDEN_PROPERTIES = new Map([
   ["outlineColor", ["outline_color", "line_color"]],
   ["outlineWidth", ["outline_width", "line_width"]],
   ["size", ["size"]],
+  ["fillStyle", ["style"]],
+  ["outlineStyle", ["outline_style", "line_style"]],
 ]);
 /** A size in ground units is drawn in steps, with one class between each two of these scales. */
 const STEP_SCALES = [750, 2000, 5000, 15_000];
@@ -47,7 +49,14 @@ function readSymbolLayers(symbolElement, { addNote }) {
   const isCentral = (layer) =>
     isPlainSymbolLayer(layer.className) &&
     !(isDisplaced(layer) && layer.className === "SimpleMarker");
-  const keptLayers = layers.some(isCentral) ? layers.filter(isCentral) : layers;
+  const isMarkerChain = ({ className, properties }) =>
+    className === "MarkerLine" &&
+    /\b(interval|vertex)\b/i.test(
+      properties.placements ?? properties.placement,
+    );
+  const keptLayers = layers.some(isCentral)
+    ? layers.filter((layer) => isCentral(layer) || isMarkerChain(layer))
+    : layers;
 
   if (keptLayers.length < layers.length)
     addNote("Icons and ornaments on top of a simple symbol are left out.");
@@ -62,9 +71,9 @@ function readSymbolLayers(symbolElement, { addNote }) {
 
 function convertSymbol({
   symbolElement,
-  layers = readSymbolLayers(symbolElement, { addNote() {} }),
-  scale,
   reader,
+  layers = readSymbolLayers(symbolElement, reader),
+  scale,
 }) {
   return layers.flatMap((layer) => {
     const subSymbolElement = findElement(layer.element, "symbol");
@@ -88,13 +97,14 @@ function readOverride({ name, text, hasAssistant }, { filter, scale, reader }) {
   const consequence = "A data-defined symbol setting is left out";
   if (!OVERRIDDEN_PROPERTIES.has(name) || hasAssistant) {
     addNote(
-      "Data-defined symbol settings other than plain colours and sizes are left out.",
+      "Data-defined symbol settings other than colours, sizes and pen styles are left out.",
     );
     return null;
   }
   const expression = readExpression(text, {
     consequence,
-    variables: { map_scale: scale },
+    // `@value` is the constant property, which a null result keeps.
+    variables: { map_scale: scale, value: null },
   });
   if (!expression) return null;
 
