@@ -8,6 +8,11 @@ export const WGS84 = "EPSG:4326";
 const DEGREE_PRECISION = 1e9;
 /** World data sets overshoot ±180° and ±90° by rounding errors. */
 const DEGREE_TOLERANCE = 0.001;
+const OPERATION_PATTERN =
+  /Using coordinate operation (?:Inverse of [^+\n]*\+ )?(.*?)(?: \+ axis order.*)?$/gm;
+/** PROJ tries a grid's GeoTIFF name first, then its legacy name. */
+const MISSING_GRID_PATTERN =
+  /pj_open_lib\(([^)]*\.tif)\).*failed$(?!\n.*succeeded)/gm;
 
 /** A position has no equivalent in the target CRS. */
 export class CoordinateError extends RangeError {
@@ -79,7 +84,9 @@ function projectIdentically(geometry, createPosition) {
 
 function listLogCaptures(logLines, pattern) {
   return [
-    ...new Set(logLines.flatMap((line) => pattern.exec(line)?.[1] ?? [])),
+    ...new Set(
+      Array.from(logLines.join("\n").matchAll(pattern), (match) => match[1]),
+    ),
   ];
 }
 
@@ -137,14 +144,8 @@ export async function createTransformer({ crs, gridDirectories = [] }) {
 
     /** Names the datum shifts that `toWgs84` has chosen so far, and the grids that PROJ lacked. */
     describeDatumShift: () => ({
-      operationNames: listLogCaptures(
-        logLines,
-        /Using coordinate operation (?:Inverse of [^+]*\+ )?(.*?)(?: \+ axis order.*)?$/,
-      ),
-      missingGridNames: listLogCaptures(
-        logLines,
-        /pj_open_lib\((.*\.tif)\).*failed/,
-      ),
+      operationNames: listLogCaptures(logLines, OPERATION_PATTERN),
+      missingGridNames: listLogCaptures(logLines, MISSING_GRID_PATTERN),
     }),
   };
 }

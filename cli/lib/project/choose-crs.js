@@ -19,11 +19,11 @@ export function chooseCrs({ layerSource, declaredCrs, report }) {
   if (assignedCrs) return assignedCrs;
 
   const fileCrs = declaredCrs === WGS84_3D ? WGS84 : declaredCrs;
-  // GDAL reports WGS 84 for GeoJSON without a `crs` member, and a local system for some files without any.
+  // WGS 84 is only the default of GeoJSON and CSV, and GDAL makes up a local system for some other files.
   const isAssumed =
     !fileCrs ||
     /^(LOCAL_CS|ENGCRS)/.test(fileCrs) ||
-    (fileCrs === WGS84 && /json$/i.test(dataset.filePath));
+    (fileCrs === WGS84 && /(json|csv|tsv|txt)$/i.test(dataset.filePath));
   if (isAssumed) return source.crs ?? fileCrs;
   if (source.crs && source.crs.toUpperCase() !== fileCrs) {
     report.add(

@@ -76,6 +76,10 @@ function createLayers({ table, fields, layerSource, context }) {
     fields.filter(({ name }) => candidateNames.includes(name)),
     table.listSampleFeatures(),
   );
+  // The phone looks up duplicates of a unique value in the search dictionary.
+  const uniqueFieldNames = fields
+    .filter(({ unique }) => unique && layerSource.editable)
+    .map(({ name }) => name);
   const isMixed = table.geometryTypes.length > 1;
   const geometryTypes =
     isMixed && layerSource.geometryType
@@ -122,15 +126,17 @@ function createLayers({ table, fields, layerSource, context }) {
       table,
       scope,
     });
+    const searchFields = layerSource.settings.searchFields ?? [
+      ...listFieldNames(layer.title),
+      ...namingFields,
+    ];
     return {
       ...layer,
       name:
         geometryTypes.length > 1
           ? `${layer.name} (${geometryType}s)`
           : layer.name,
-      searchFields: layerSource.settings.searchFields ?? [
-        ...new Set([...listFieldNames(layer.title), ...namingFields]),
-      ],
+      searchFields: [...new Set([...searchFields, ...uniqueFieldNames])],
     };
   });
 }

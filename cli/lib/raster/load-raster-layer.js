@@ -41,6 +41,7 @@ function openRaster(
     gridDirectories,
     addNote: (message) => report.add(key, message),
     onClose: datasets.onClose,
+    createTemporaryPath: datasets.createTemporaryPath,
   });
 }
 

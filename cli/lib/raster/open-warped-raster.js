@@ -18,6 +18,7 @@ import {
 import { createSourceError, CRS_ADVICE } from "../sources/source-error.js";
 import { getTileRange } from "./get-tile-range.js";
 import { renderTilePyramid, TILE_PIXELS } from "./render-tile-pyramid.js";
+import { transcodeTiff } from "./transcode-tiff.js";
 
 const DRIVERS = ["GTiff", "GPKG", "PNG", "JPEG"];
 const MAX_NATIVE_ZOOM = 22;
@@ -58,6 +59,29 @@ function listColorArguments({ gdal, source, bands, addNote }) {
     "none",
     ...scales,
   ];
+}
+
+async function openOriginal({
+  gdal,
+  inputPath,
+  openOptions,
+  createTemporaryPath,
+}) {
+  const openFile = (filePath) =>
+    openGdalDataset(gdal, {
+      gdalPath: gdal.mountFile(filePath),
+      kind: OPEN_RASTER,
+      drivers: DRIVERS,
+      openOptions,
+    });
+  try {
+    return { original: openFile(inputPath) };
+  } catch (error) {
+    if (!error.message.includes("missing codec")) throw error;
+    const outputPath = createTemporaryPath("transcoded.tif");
+    const transcoded = await transcodeTiff(inputPath, outputPath);
+    return { original: openFile(outputPath), transcoded };
+  }
 }
 
 function findBbox(gdal, source) {
@@ -112,6 +136,7 @@ function warpTile(gdal, source, { zoom, x, y }) {
  * @param {number} [options.maxZoom] Absent: the raster's own resolution.
  * @param {(message: string) => void} options.addNote
  * @param {(release: () => void) => void} options.onClose Registers the release of a GDAL dataset.
+ * @param {(fileName: string) => string} options.createTemporaryPath
  * @returns {Promise<{ tileCount: number, attribution: string | null, readTiles(): AsyncIterable<object> }>}
  */
 export async function openWarpedRaster({
@@ -124,14 +149,15 @@ export async function openWarpedRaster({
   maxZoom = MAX_NATIVE_ZOOM,
   addNote,
   onClose,
+  createTemporaryPath,
 }) {
   const gdal = await loadGdal();
   addDatumGrids(gdal, gridDirectories);
-  const original = openGdalDataset(gdal, {
-    gdalPath: gdal.mountFile(inputPath),
-    kind: OPEN_RASTER,
-    drivers: DRIVERS,
+  const { original, transcoded } = await openOriginal({
+    gdal,
+    inputPath,
     openOptions,
+    createTemporaryPath,
   });
   onClose(() => gdal.call("GDALClose", original));
 
@@ -142,7 +168,7 @@ export async function openWarpedRaster({
       filePath,
       "is not georeferenced. Put its world file beside it, or georeference it in your GIS.",
     );
-  const crs = chooseCrs(coordinateSystem?.wkt || null);
+  const crs = chooseCrs(transcoded?.crs ?? (coordinateSystem?.wkt || null));
   if (!crs)
     throw createSourceError(
       filePath,
@@ -155,6 +181,8 @@ export async function openWarpedRaster({
     await getCrsWkt(crs),
     ...listColorArguments({ gdal, source: original, bands, addNote }),
   ];
+  if (Number.isFinite(transcoded?.noDataValue))
+    args.push("-a_nodata", transcoded.noDataValue);
   const source = translateRaster(gdal, {
     source: original,
     outputPath: "",

@@ -41,6 +41,7 @@ function convertInput({ gdal, input, outputPath, filePath }) {
     }
     const args = ["-f", "GPKG", "-lco", "SPATIAL_INDEX=NO", "-gt", "unlimited"];
     if (existsSync(outputPath)) args.push("-update");
+    if (input.crs) args.push("-a_srs", input.crs);
     if (input.layerName) args.push("-nln", input.layerName);
     if (!input.hasOwnKey)
       args.push(
@@ -107,8 +108,9 @@ export async function convertToGeoPackage({ outputPath, ...options }) {
       logLines.flatMap(
         (line) => pattern.exec(gdal.restoreHostPaths(line))?.[1] ?? [],
       );
-    // GDAL continues after an unreadable feature, and only logs it.
-    const [errorMessage] = listMessages(/^ERROR \d+: (.*)/);
+    // GDAL continues after an unreadable feature, and only logs it. PROJ also
+    // logs errors while GDAL tries out notations of a valid CRS.
+    const [errorMessage] = listMessages(/^ERROR \d+: (?!PROJ)(.*)/);
     if (errorMessage) throw new GdalError(errorMessage);
     const warnings = listMessages(/^Warning \d+: (.*)/).filter(
       (warning) => !HARMLESS_WARNING_PATTERN.test(warning),

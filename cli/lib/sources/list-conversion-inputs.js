@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { WGS84 } from "../crs/create-transformer.js";
 import { normalizeCsv, WKT_COLUMN_NAME } from "./csv/normalize-csv.js";
 import { decodeText } from "./decode-text.js";
 import { readKmlLayers } from "./read-kml-layers.js";
@@ -14,6 +15,7 @@ import { writeSnapshot } from "./write-snapshot.js";
  * @property {string} driver
  * @property {string[]} [openOptions]
  * @property {string} [layerName] Absent: the layers keep their names.
+ * @property {string} [crs] Absent: the layers keep theirs.
  * @property {boolean} [hasOwnKey] Its row ids are data, and are preserved.
  * @property {(number | null)[]} [geometryRowNumbers] See `normalizeCsv`.
  */
@@ -126,7 +128,7 @@ function listKmlInputs({ gdal, createTemporaryPath, ...options }) {
 
 function listCsvInputs({ gdal, createTemporaryPath, ...options }) {
   const outputPath = createTemporaryPath("table.csv");
-  const { hasGeometry, geometryRowNumbers } = normalizeCsv({
+  const { hasGeometry, isGeographic, geometryRowNumbers } = normalizeCsv({
     ...options,
     outputPath,
   });
@@ -137,6 +139,7 @@ function listCsvInputs({ gdal, createTemporaryPath, ...options }) {
     {
       gdalPath: `CSV:${gdal.mountFile(outputPath)}`,
       driver: "CSV",
+      crs: isGeographic ? WGS84 : undefined,
       openOptions: [
         "HEADERS=YES",
         "SEPARATOR=COMMA",

@@ -5,8 +5,9 @@ import { kmlWithFolders } from "@tmcw/togeojson";
 
 import { decodeText } from "./decode-text.js";
 import { parseXml } from "./parse-xml.js";
-import { readZippedDocument } from "./read-zip.js";
+import { readZippedDocuments } from "./read-zip.js";
 
+const OMITTED_TAG_NAMES = ["GroundOverlay", "NetworkLink", "Style"];
 const STYLE_PROPERTY_PATTERN =
   /^(styleUrl|styleHash|(icon|stroke|fill)(-.*)?|label-.*)$/;
 
@@ -32,33 +33,32 @@ function removeStyleProperties(feature) {
  */
 export function readKmlLayers({ filePath, encoding, addNote }) {
   const { name: fileStem, ext } = path.parse(filePath);
-  const bytes =
-    ext.toLowerCase() === ".kmz"
-      ? readZippedDocument(filePath, ".kml")
-      : readFileSync(filePath);
-  const document = parseXml(
-    decodeText({ bytes, filePath, encoding }),
-    filePath,
-  );
-  for (const tagName of ["GroundOverlay", "NetworkLink", "Style"]) {
-    if (document.getElementsByTagName(tagName).length > 0)
-      addNote(`KML ${tagName} elements are left out.`);
-  }
-
   const layers = new Map();
-  function collectFeatures(node, layerName) {
+  function collectPlacemarks(node, layerName) {
     if (node.type !== "Feature") {
       node.children.forEach((child) =>
-        collectFeatures(child, node.meta?.name || layerName),
+        collectPlacemarks(child, node.meta?.name || layerName),
       );
-    } else if (
-      node.properties["@geometry-type"] !== "groundoverlay" &&
-      node.properties["@geometry-type"] !== "networklink"
-    ) {
+    } else if (!node.properties["@geometry-type"]) {
       if (!layers.has(layerName)) layers.set(layerName, []);
       layers.get(layerName).push(removeStyleProperties(node));
     }
   }
-  collectFeatures(kmlWithFolders(document), fileStem);
+
+  const contents =
+    ext.toLowerCase() === ".kmz"
+      ? readZippedDocuments(filePath, ".kml")
+      : [readFileSync(filePath)];
+  for (const bytes of contents) {
+    const document = parseXml(
+      decodeText({ bytes, filePath, encoding }),
+      filePath,
+    );
+    for (const tagName of OMITTED_TAG_NAMES) {
+      if (document.getElementsByTagName(tagName).length > 0)
+        addNote(`KML ${tagName} elements are left out.`);
+    }
+    collectPlacemarks(kmlWithFolders(document), fileStem);
+  }
   return layers;
 }

@@ -34,21 +34,27 @@ export function listZipEntries(filePath) {
 }
 
 /**
- * Returns the bytes of the document that a .qgz or .kmz archive wraps.
+ * Returns the bytes of the documents that a .qgz or .kmz archive wraps.
  *
  * @param {string} filePath
- * @param {string} extension The document's, in lower case.
+ * @param {string} extension The documents', in lower case.
+ * @returns {Uint8Array[]} At least one.
  */
-export function readZippedDocument(filePath, extension) {
-  const entry = listZipEntries(filePath).find(({ name }) =>
+export function readZippedDocuments(filePath, extension) {
+  const entries = listZipEntries(filePath).filter(({ name }) =>
     name.toLowerCase().endsWith(extension),
   );
-  if (!entry) throw createSourceError(filePath, `holds no ${extension} file.`);
-  if (entry.originalSize > MAX_DOCUMENT_BYTES) {
+  if (entries.length === 0)
+    throw createSourceError(filePath, `holds no ${extension} file.`);
+  if (
+    entries.reduce((sum, { originalSize }) => sum + originalSize, 0) >
+    MAX_DOCUMENT_BYTES
+  ) {
     throw createSourceError(
       filePath,
-      `its ${extension} file is larger than the limit of ${MAX_DOCUMENT_BYTES / 1e6} MB.`,
+      `its ${extension} content is larger than the limit of ${MAX_DOCUMENT_BYTES / 1e6} MB.`,
     );
   }
-  return unzipFile(filePath, ({ name }) => name === entry.name)[entry.name];
+  const names = new Set(entries.map(({ name }) => name));
+  return Object.values(unzipFile(filePath, ({ name }) => names.has(name)));
 }

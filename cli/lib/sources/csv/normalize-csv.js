@@ -37,8 +37,9 @@ function readWkt({ row, columns, geometryColumns, filePath }) {
  * @param {object} options Those of `readCsvTable`, and:
  * @param {string} options.outputPath
  * @param {(message: string) => void} options.addNote
- * @returns {{ hasGeometry: boolean, geometryRowNumbers: (number | null)[] }}
- *   The source row number of each output row that has a geometry.
+ * @returns {{ hasGeometry: boolean, isGeographic: boolean, geometryRowNumbers: (number | null)[] }}
+ *   `isGeographic` if the columns are named as latitude and longitude. `geometryRowNumbers`
+ *   holds the source row number of each output row that has a geometry.
  */
 export function normalizeCsv({ outputPath, addNote, ...options }) {
   const { header, rows, delimiter, geometryColumns } = readCsvTable(options);
@@ -87,6 +88,7 @@ export function normalizeCsv({ outputPath, addNote, ...options }) {
   writeFileSync(`${outputPath}t`, types.join(","));
   return {
     hasGeometry: Boolean(geometryColumns),
+    isGeographic: /^(lat|breitengrad)/i.test(header[geometryColumns?.yIndex]),
     geometryRowNumbers: rows.map((row, index) =>
       lines[index][0] ? row.rowNumber : null,
     ),
