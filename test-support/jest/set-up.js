@@ -5,5 +5,19 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock.tsx").default,
 );
+// The router builds links from the app's manifest, which only a native build has.
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `fieldpeg://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 
 require("react-native-reanimated").setUpTests();
+require("@testing-library/react-native").configure({
+  asyncUtilTimeout: 20_000,
+});
+
+Object.assign(globalThis, {
+  Blob: globalThis.nodeHost.Blob,
+  FormData: globalThis.nodeHost.FormData,
+});
