@@ -21,8 +21,11 @@ export function openDisplayLevels({ descriptors, entry }) {
     /** Returns the coarsest level of detail that is accurate at `zoom`. */
     getLevelZoom: (zoom) => findLevel(zoom).zoom,
 
-    /** Returns the display pieces around the world `bounds`, at the level of `getLevelZoom`. */
-    readDisplayPieces({ zoom, bounds }) {
+    /**
+     * Returns the display pieces around the world `bounds`, at the level of `getLevelZoom`. Reading
+     * stops after the block that brings their number to `limit`.
+     */
+    readDisplayPieces({ zoom, bounds, limit = Infinity }) {
       const level = findLevel(zoom);
       const gridBounds = bounds.map((value) => value * getGridSize(level.zoom));
       const pieces = [];
@@ -32,6 +35,7 @@ export function openDisplayLevels({ descriptors, entry }) {
           gridBounds,
           pieces,
         });
+        if (pieces.length >= limit) break;
       }
       return pieces;
     },

@@ -34,6 +34,7 @@ export function createEntryWriter({ name, path, onAppend }) {
   return {
     name,
     path,
+    fileDescriptor,
     segmentOffsets,
     flush,
 

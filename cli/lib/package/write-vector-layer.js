@@ -8,7 +8,7 @@ import { createDictionaryWriter } from "./create-dictionary-writer.js";
 import { createDisplayWriter } from "./create-display-writer.js";
 import { createFeatureWriter } from "./create-feature-writer.js";
 import { createLabelWriter } from "./create-label-writer.js";
-import { writeOverviews } from "./write-overviews.js";
+import { writeOverviews } from "./overviews/write-overviews.js";
 
 const FILTER_FIELD_TYPES = ["key", "bool"];
 const FEATURES_PER_PROGRESS_REPORT = 1000;

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import sharp from "sharp";
-import { buildTestPackage } from "../../../test-support/package/build-test-package.js";
-import { createManholeLayer } from "../../../test-support/package/package-inputs.js";
+import { buildTestPackage } from "../../../../test-support/package/build-test-package.js";
+import { createManholeLayer } from "../../../../test-support/package/package-inputs.js";
 
 const WORLD_BOUNDS = [0, 0, 1, 1];
 
