@@ -102,7 +102,7 @@ export async function writeRasterLayer({ layer, entry }) {
   );
   const images = levels.map(({ zoom, table }, index) => ({
     zoom,
-    hasOwnCoverage: leafTiles[index].length > 0,
+    hasOwnCoverage: leafTiles[index].length > 0 || !levelsByZoom[zoom + 1],
     table: table.finish(),
   }));
   const bbox = leafTiles
