@@ -13,12 +13,14 @@ import { ExpressionError } from "./tokenize-expression.js";
  * @property {Map<string, unknown>} [variables] Constants, by name without the `@`.
  * @property {Map<string, string>} [virtualFields] Expression texts by field name.
  * @property {(fieldName: string) => object[] | undefined} [getKeyListEntries]
+ * @property {boolean} [isLookup] The fields are those of a key list entry, and not of the form.
  * @property {boolean} [isSql] A data provider's filter, in which LIKE ignores case.
  */
 
 const MAX_NODE_COUNT = 50_000;
 const USER_VARIABLE_PATTERN =
   /^(user_(full|account)_name|(cloud|mergin|mm)_(username|name|full_name))$/;
+const OWN_FEATURE_NAMES = ["feature", "current_feature", "$currentfeature"];
 const GEOMETRY_VARIABLES = ["geometry", "current_geometry"];
 const FUNCTION_ALIASES = new Map(
   Object.entries({
@@ -96,6 +98,10 @@ function resolveCall(name, operands, scope) {
       return scope.primaryKey
         ? ["field", scope.primaryKey]
         : createNode(name, []);
+    case "current_value":
+      return scope.isLookup || operands[0]?.[0] !== "literal"
+        ? createNode(name, operands)
+        : ["field", String(operands[0][1])];
     case "$z":
       return ["z", ["geometry"]];
     case "uuid":
@@ -133,6 +139,23 @@ function resolveField(name, state, depth) {
   );
 }
 
+/** Resolves `attribute([feature,] 'name')` for the evaluated feature or the one in the form. */
+function resolveAttribute(operands, state, depth) {
+  const [[nameOperator, name] = [], [, featureName] = ["variable", "feature"]] =
+    operands.toReversed();
+  if (
+    nameOperator === "literal" &&
+    featureName === "current_feature" &&
+    state.scope.isLookup
+  ) {
+    return ["current_value", ["literal", name]];
+  }
+  if (nameOperator !== "literal" || !OWN_FEATURE_NAMES.includes(featureName)) {
+    throw new ExpressionError("reading other features is not supported");
+  }
+  return resolveField(String(name), state, depth);
+}
+
 function resolveNode(node, state, depth) {
   state.nodeCount += 1;
   if (depth > MAX_NESTING_DEPTH || state.nodeCount > MAX_NODE_COUNT)
@@ -148,6 +171,8 @@ function resolveNode(node, state, depth) {
     case "variable":
       return resolveVariable(name, state.scope);
     case "call":
+      if (name === "attribute")
+        return resolveAttribute(operands.slice(1), state, depth);
       return resolveCall(
         FUNCTION_ALIASES.get(name) ?? name,
         operands.slice(1).map(resolveOperand),

@@ -27,10 +27,14 @@ async function initializeModule(onLogLine) {
   const options = {
     logHandler: onLogLine,
     errorHandler: onLogLine,
-    // PROJ names its coordinate operation and its missing grids only in its debug log.
     env: {
+      // PROJ names its coordinate operation and its missing grids only in its debug log.
+
       PROJ_DEBUG: "2",
       CPL_DEBUG: "PROJ",
+
+      // The Arrow reader starts threads, which this WebAssembly build lacks.
+      OGR2OGR_USE_ARROW_API: "NO",
       GDAL_CACHEMAX: "128",
       DXF_FEATURE_LIMIT_PER_BLOCK: "100000",
     },

@@ -8,11 +8,13 @@ const PROGRESS_STEP = 1000;
 
 function countWork(layer, table) {
   if (!table) return layer.tileCount ?? 0;
-  return table.database
+  const { rowCount } = table.database
     .prepare(
       `SELECT count(*) AS rowCount FROM ${quoteIdentifier(table.tableName)}`,
     )
-    .get().rowCount;
+    .get();
+  // Each feature counts once when it is read and once when it is written.
+  return 2 * rowCount;
 }
 
 function reportDatumShifts({ tables, report }) {
@@ -86,6 +88,14 @@ export async function buildPackage({
     }
   }
 
+  const writtenCounts = new Map();
+  function onProgress({ layerName, featureCount: writtenCount }) {
+    progress?.increment(
+      Math.max(writtenCount - (writtenCounts.get(layerName) ?? 0), 0),
+    );
+    writtenCounts.set(layerName, writtenCount);
+  }
+
   function prepareLayer({ tileCount, ...layer }) {
     if (!layer.offline) return layer;
     if (layer.kind === "raster")
@@ -108,9 +118,19 @@ export async function buildPackage({
     keyLists,
     layers,
     attachments,
+    onProgress,
   }).finally(() => progress?.stop());
 
   reportDatumShifts(project);
+  for (const layer of result.manifest.layers) {
+    if (
+      layer.offline &&
+      layer.style &&
+      !layer.editable &&
+      layer.featureCount === 0
+    )
+      project.report.add(layer.name, "Has no features to export.");
+  }
   const lines = project.report.listLines();
   if (lines.length > 0)
     output?.printMessage(

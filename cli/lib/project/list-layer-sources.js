@@ -117,6 +117,16 @@ async function openLayerSource(layerSource, context) {
   if (layerSource.settings.offline === false)
     return { ...layerSource, dataset: null };
   if (!layerSource.qgisLayer) return { ...layerSource, filter: null };
+  if (
+    layerSource.qgisLayer.syncActions.includes("remove") &&
+    !layerSource.settings.offline
+  ) {
+    context.report.add(
+      layerSource.key,
+      'Not exported: QFieldSync is set to remove it. To export it, set "offline" on the layer in fieldpeg.json.',
+    );
+    return { ...layerSource, dataset: null };
+  }
   const { ok, message, ...data } = await openLayerData({
     qgisLayer: layerSource.qgisLayer,
     source: layerSource.source,
@@ -142,9 +152,11 @@ export async function listLayerSources(context) {
   for (const source of context.settings.sources) {
     for (const candidate of await listSourceLayers(source, context)) {
       const key = allocateKey(candidate.name);
+      // A QGIS project may repeat a name on purpose; two data files do so by accident.
       candidates.push({
         ...candidate,
         key,
+        name: candidate.qgisLayer ? candidate.name : key,
         settings: settingsByKey.get(key) ?? {},
       });
     }

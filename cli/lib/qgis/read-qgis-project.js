@@ -25,6 +25,7 @@ import {
  * @property {string | null} geometryType
  * @property {boolean} visible
  * @property {boolean} editable
+ * @property {(string | undefined)[]} syncActions QFieldSync's, for cable and cloud.
  * @property {string} provider
  * @property {import("./parse-data-source.js").DataLocation | null} location
  * @property {string | undefined} encoding
@@ -101,6 +102,7 @@ function readLayer(element, project) {
   const provider = findText(element, "provider");
   const { encoding } = findAttributes(element, "provider");
   const customProperties = findElement(element, "customproperties");
+  const properties = readProperties(customProperties);
   return {
     id: findText(element, "id") || element.attributes.id,
     name: findText(element, "layername") || "Unnamed layer",
@@ -114,6 +116,10 @@ function readLayer(element, project) {
     }),
     encoding: /^(System|UTF-8|)$/i.test(encoding ?? "") ? undefined : encoding,
     crs: readCrs(findElement(element, "srs/spatialrefsys")),
+    syncActions: [
+      properties["QFieldSync/action"],
+      properties["QFieldSync/cloud_action"],
+    ],
     variables: new Map([
       ...project.variables,
       ...listVariables((name) =>
@@ -162,13 +168,7 @@ function listOrderedNodes(root, layers, report) {
 }
 
 function isEditable(layer, lookupLayers) {
-  const properties = readProperties(
-    findElement(layer.element, "customproperties"),
-  );
-  const isOffline = [
-    properties["QFieldSync/action"],
-    properties["QFieldSync/cloud_action"],
-  ].includes("offline");
+  const isOffline = layer.syncActions.includes("offline");
   const onlySuppliesKeyList =
     !layer.geometryType &&
     lookupLayers.has(layer) &&

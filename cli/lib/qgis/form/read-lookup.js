@@ -71,6 +71,7 @@ export async function readLookup({ lookup, source, context, addNote }) {
     const result = translateFieldOrExpression(text, {
       fieldNames: table.columns.map(({ name }) => name),
       variables: layer.variables,
+      isLookup: true,
       virtualFields: layer.virtualFields,
     });
     if (!result.ok) addNote(`${consequence}: ${result.message}.`);

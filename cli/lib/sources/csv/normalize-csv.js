@@ -76,6 +76,11 @@ export function normalizeCsv({ outputPath, addNote, ...options }) {
         readWkt({ row, columns, geometryColumns, filePath: options.filePath }),
       ),
     );
+    const emptyIndex = lines.findIndex(([wkt]) => wkt === "");
+    if (emptyIndex >= 0)
+      addNote(
+        `Rows without coordinates, such as row ${rows[emptyIndex].rowNumber}, are kept but not drawn.`,
+      );
   } else {
     addNote(
       'No coordinate columns were recognized, so it is a table without geometry. To name them, set "xField" and "yField", or "wktField", on its source.',
