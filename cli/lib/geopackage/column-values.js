@@ -1,5 +1,7 @@
 /** @typedef {"text" | "int" | "decimal" | "bool" | "date" | "dateTime" | "binary"} ValueType */
 
+const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+
 /** The first matching pattern gives the value type of an SQL column type. */
 const VALUE_TYPE_PATTERNS = [
   [/^BOOL/i, "bool"],
@@ -22,7 +24,7 @@ export function getValueType(sqlType) {
 }
 
 function readText(text, field) {
-  if (field.type === "date")
+  if (field.type === "date" && !ISO_DATE_PATTERN.test(text))
     return text.replace(
       /^(\d{4})[-/](\d\d)[-/](\d\d)([T ]00:00.*)?$/,
       "$1-$2-$3",
@@ -69,7 +71,7 @@ const COLUMN_VALUE_PARSERS = {
     Number.isFinite(Number(value)) ? Number(value) : undefined,
   bool: (value) =>
     [0n, 1n].includes(parseInteger(value)) ? parseInteger(value) : undefined,
-  date: (value) => (/^\d{4}-\d\d-\d\d$/.test(value) ? value : undefined),
+  date: (value) => (ISO_DATE_PATTERN.test(value) ? value : undefined),
   dateTime: (value) =>
     /^\d{4}-\d\d-\d\dT\d\d:\d\d/.test(value) ? value : undefined,
   binary: () => undefined,

@@ -43,7 +43,12 @@ function resolveAttachment({ value, baseDirectory, rootDirectory }) {
   if (!isInside(realpathSync(rootDirectory), realPath)) return outside;
   if (!mime) return { reason: "it is not a picture or a PDF" };
   return {
-    attachment: { path: value, mime, readBytes: () => readFileSync(realPath) },
+    attachment: {
+      path: value,
+      realPath,
+      mime,
+      readBytes: () => readFileSync(realPath),
+    },
   };
 }
 
@@ -56,7 +61,7 @@ function resolveAttachment({ value, baseDirectory, rootDirectory }) {
  * @param {string} options.rootDirectory The directory of the QGIS project, or else of fieldpeg.json.
  * @param {(fieldName: string) => string} options.getBaseDirectory Where a field's relative paths start.
  * @param {object} options.report
- * @returns {{ path: string, mime: string, readBytes(): Buffer }[]}
+ * @returns {{ path: string, realPath: string, mime: string, readBytes(): Buffer }[]}
  */
 export function listAttachments({
   table,
@@ -85,4 +90,29 @@ export function listAttachments({
     }
   }
   return attachments;
+}
+
+/**
+ * Returns one attachment for each path. The phone looks a file up by its path
+ * alone, so a path that names two files is left out.
+ *
+ * @param {ReturnType<typeof listAttachments>} attachments
+ * @param {object} report
+ */
+export function deduplicateAttachments(attachments, report) {
+  const attachmentsByPath = new Map(
+    attachments.map((attachment) => [attachment.path, attachment]),
+  );
+  const ambiguous = attachments.filter(
+    (attachment) =>
+      attachment.realPath !== attachmentsByPath.get(attachment.path).realPath,
+  );
+  for (const attachment of ambiguous) {
+    attachmentsByPath.delete(attachment.path);
+    report.add(
+      attachment.path,
+      "The attachment is left out: two fields use this name for different files.",
+    );
+  }
+  return [...attachmentsByPath.values()];
 }

@@ -117,10 +117,10 @@ async function openLayerSource(layerSource, context) {
   if (layerSource.settings.offline === false)
     return { ...layerSource, dataset: null };
   if (!layerSource.qgisLayer) return { ...layerSource, filter: null };
-  if (
-    layerSource.qgisLayer.syncActions.includes("remove") &&
-    !layerSource.settings.offline
-  ) {
+  const { syncActions } = layerSource.qgisLayer;
+  const isRemoved =
+    syncActions.includes("remove") && !syncActions.includes("offline");
+  if (isRemoved && !layerSource.settings.offline) {
     context.report.add(
       layerSource.key,
       'Not exported: QFieldSync is set to remove it. To export it, set "offline" on the layer in fieldpeg.json.',

@@ -11,7 +11,7 @@ import { createKeyListRegistry } from "./create-key-list-registry.js";
 import { createLayer } from "./create-layer.js";
 import { createReport } from "./create-report.js";
 import { deriveLayerId } from "./derive-ids.js";
-import { listAttachments } from "./list-attachments.js";
+import { deduplicateAttachments, listAttachments } from "./list-attachments.js";
 import { listLayerSources } from "./list-layer-sources.js";
 import { listPublishBlockers } from "./list-publish-blockers.js";
 import { loadVectorLayers } from "./load-vector-layers.js";
@@ -47,7 +47,7 @@ async function loadLayers(layerSources, context) {
   }
 
   const tables = [];
-  const attachmentsByPath = new Map();
+  const attachmentLists = [];
   for (const group of await openProjectTables(layerSources, context)) {
     const { table, layers: tableLayers } = await loadVectorLayers({
       ...group,
@@ -66,20 +66,20 @@ async function loadLayers(layerSources, context) {
       qgisLayer?.project.directory ?? context.projectDirectory;
     const getBaseDirectory = (fieldName) =>
       qgisLayer ? getAttachmentDirectory(qgisLayer, fieldName) : rootDirectory;
-    for (const attachment of listAttachments({
-      table,
-      rootDirectory,
-      getBaseDirectory,
-      report: context.report,
-    })) {
-      attachmentsByPath.set(attachment.path, attachment);
-    }
+    attachmentLists.push(
+      listAttachments({
+        table,
+        rootDirectory,
+        getBaseDirectory,
+        report: context.report,
+      }),
+    );
   }
   layers.sort((left, right) => left.order - right.order);
   return {
     tables,
     layers: layers.map((layer, order) => ({ ...layer, order })),
-    attachments: [...attachmentsByPath.values()],
+    attachments: deduplicateAttachments(attachmentLists.flat(), context.report),
   };
 }
 

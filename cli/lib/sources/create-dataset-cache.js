@@ -50,6 +50,10 @@ function listEntries({ database, filePath, addNote }) {
       filePath,
       "is not a GeoPackage: it has no gpkg_contents table.",
     );
+  if (hasTable(database, "layer_styles"))
+    addNote(
+      "Styles stored in the file are not read; only a QGIS project supplies styles.",
+    );
   return database
     .prepare(
       "SELECT table_name AS name, data_type AS dataType FROM gpkg_contents ORDER BY rowid",

@@ -50,6 +50,14 @@ export async function hashSource(filePath) {
 function listTableArguments(table) {
   if (!table?.geometryColumn) return [];
   const args = ["-a_srs", table.transformer.crs];
+  // A CSV file declares no geometry type, which a GIS needs to offer editing tools.
+  if (
+    table.geometryColumn.typeName === "GEOMETRY" &&
+    table.geometryTypes.join() === "point" &&
+    !table.isMulti
+  ) {
+    return [...args, "-nlt", table.hasZ ? "POINTZ" : "POINT"];
+  }
   // A Shapefile mixes single and multi-part geometries, which a GeoPackage column must not.
   const multiTypeName = MULTI_TYPE_NAMES[table.geometryTypes[0]];
   const needsPromotion =

@@ -247,3 +247,49 @@ test("the file of an attachment field is in the package", async (t) => {
   reader.close();
   assert.equal(Buffer.from(bytes).toString(), "lime");
 });
+
+test("one attachment name for two different files is left out and reported", async (t) => {
+  const createWidget = (DefaultRoot) => [
+    "ExternalResource",
+    { RelativeStorage: 2, DefaultRoot },
+  ];
+  const { report } = await buildQgisProject(t, {
+    layers: [
+      {
+        xml: createWidgets({
+          photo: createWidget("crowns"),
+          genus: createWidget("leaves"),
+        }),
+      },
+    ],
+    files: { "crowns/1.jpg": "crown", "leaves/1.jpg": "leaf" },
+    sql: "UPDATE trees SET photo = '1.jpg', genus = '1.jpg'",
+  });
+  assert.match(report, /1\.jpg: .*different files/);
+});
+
+for (const [setting, layerSettings, expectedLabels] of [
+  ["offline", { offline: false }, undefined],
+  ["exportFilter", { exportFilter: "code = 1" }, ["Tilia cordata"]],
+  ["field export", { fields: { label: { export: false } } }, ["1", "2"]],
+]) {
+  test(`a key list honours the ${setting} setting of its layer`, async (t) => {
+    const { layers } = await buildQgisProject(t, {
+      layers: [
+        { xml: createWidgets({ species: ["ValueRelation", SPECIES_LOOKUP] }) },
+        { name: "species" },
+      ],
+      files: {
+        "fieldpeg.json": {
+          formatVersion: 1,
+          sources: [{ path: "park.qgs" }],
+          layers: { species: layerSettings },
+        },
+      },
+    });
+    assert.deepEqual(
+      layers.trees.fieldsByName.species.entries?.map(({ label }) => label),
+      expectedLabels,
+    );
+  });
+}

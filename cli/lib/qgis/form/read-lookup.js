@@ -4,17 +4,19 @@ import {
 } from "@fieldpeg/common/expressions/evaluate-expression.js";
 import { listFieldNames } from "@fieldpeg/common/expressions/list-field-names.js";
 
+import { intersectFilters } from "../../expressions/build-expression.js";
 import { translateFieldOrExpression } from "../../expressions/translate-expression.js";
 import { describeTable } from "../../geopackage/describe-table.js";
 import { createPlainField } from "../../project/create-column-field.js";
 import { createRowReader } from "../../project/create-row-reader.js";
 import { iterateRows } from "../../project/iterate-rows.js";
+import { readExpressionSetting } from "../../settings/read-setting.js";
 import { openLayerData } from "../open-layer-data.js";
 
 /** The manifest holds every entry, and the phone parses it on opening the map. */
 const MAX_ENTRY_COUNT = 50_000;
 
-function readEntries({ table, subsetFilter, key, label, keyListFilter }) {
+function readEntries({ table, rowFilter, key, label, keyListFilter }) {
   const readRow = createRowReader(table, {
     fields: table.columns.map(createPlainField),
   });
@@ -23,7 +25,7 @@ function readEntries({ table, subsetFilter, key, label, keyListFilter }) {
   for (const row of iterateRows(table)) {
     const feature = readRow(row);
     const code = evaluateExpression(key, feature);
-    if (code === null || !isExpressionTrue(subsetFilter, feature)) continue;
+    if (code === null || !isExpressionTrue(rowFilter, feature)) continue;
     if (entries.length === MAX_ENTRY_COUNT) return null;
     const attributes = Object.fromEntries(
       filterNames.map((name) => [name, feature.attributes[name]]),
@@ -56,6 +58,10 @@ export async function readLookup({ lookup, source, context, addNote }) {
   }
   if (layer?.kind !== "vector")
     return omitList("its layer is not in the project");
+  // A key list must not carry what the settings of its layer keep in the office.
+  const { offline, exportFilter, fields } =
+    context.settings.layers?.[layer.name] ?? {};
+  if (offline === false) return omitList(`"${layer.name}" is not exported`);
   const data = await openLayerData({ qgisLayer: layer, source, context });
   if (!data.ok) return omitList(data.message);
 
@@ -67,9 +73,21 @@ export async function readLookup({ lookup, source, context, addNote }) {
     filePath,
     isGeoPackage: format === "geopackage",
   };
+  const columnNames = table.columns.map(({ name }) => name);
+  const rowFilter = intersectFilters([
+    data.filter,
+    exportFilter &&
+      readExpressionSetting(exportFilter, { fieldNames: columnNames }, [
+        "layers",
+        layer.name,
+        "exportFilter",
+      ]),
+  ]);
   function readExpression(text, consequence) {
     const result = translateFieldOrExpression(text, {
-      fieldNames: table.columns.map(({ name }) => name),
+      fieldNames: columnNames.filter(
+        (name) => fields?.[name]?.export !== false,
+      ),
       variables: layer.variables,
       isLookup: true,
       virtualFields: layer.virtualFields,
@@ -91,7 +109,7 @@ export async function readLookup({ lookup, source, context, addNote }) {
     : undefined;
   const entries = readEntries({
     table,
-    subsetFilter: data.filter,
+    rowFilter,
     key,
     label,
     keyListFilter,
