@@ -152,7 +152,11 @@ export async function openProjectsStore({ device, account }) {
     // A full disk must not keep the map from opening, so this write may fail.
     const remembering = opening.then(() =>
       storage.writeEntries([
-        { key: getLastProjectKey(account), value: projectId },
+        {
+          key: getLastProjectKey(account),
+          value: projectId,
+          hasFileCopy: true,
+        },
       ]),
     );
     openingWorkspace = Promise.allSettled([remembering]);

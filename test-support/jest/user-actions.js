@@ -57,7 +57,7 @@ export function tapMap(position, testId = "map-tap") {
     viewport: Dimensions.get("window"),
     position,
   });
-  return performGesture(testId, [{ x, y }]);
+  return performGesture(testId, Array(3).fill({ x, y }));
 }
 
 /** Opens a feature's detail through Search. */
