@@ -1,11 +1,16 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
-/** Returns the URL of the development server, which runs on the same host as Metro. */
+/**
+ * Returns the URL of the development server, which runs on the same host as Metro.
+ * In a browser, the localStorage key "preview-server-url" names another one.
+ */
 export function getServerUrl() {
-  const hostname =
-    Platform.OS === "web"
-      ? globalThis.location.hostname
-      : Constants.expoConfig.hostUri.split(":")[0];
-  return `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`;
+  const port = process.env.EXPO_PUBLIC_SERVER_PORT;
+  if (Platform.OS !== "web")
+    return `http://${Constants.expoConfig.hostUri.split(":")[0]}:${port}`;
+  return (
+    localStorage.getItem("preview-server-url") ??
+    `http://${location.hostname}:${port}`
+  );
 }
