@@ -6,7 +6,8 @@ const MIN_TARGET_DP = 48;
 /** Saves a screenshot as `name`.png, and checks the screen's accessibility and touch targets. */
 export async function checkScreen(page, name) {
   await page.addStyleTag({
-    content: '[data-testid="device-panel-tab"] { display: none }',
+    content:
+      '[data-testid="device-panel-tab"], [role="status"] { display: none }',
   });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -23,7 +23,11 @@ export const colors = {
   casing: "#FFFFFF",
 };
 
-const baseText = { color: colors.text, fontVariant: ["tabular-nums"] };
+const baseText = {
+  minWidth: 0,
+  color: colors.text,
+  fontVariant: ["tabular-nums"],
+};
 
 /** Text styles. They use the system font and follow the user's font size. */
 export const typography = {

@@ -89,7 +89,9 @@ function ResultRow({ item }) {
     <ItemRow
       item={item}
       trailing={
-        geometry && <NavigateButton geometry={geometry} label={label} />
+        geometry && (
+          <NavigateButton geometry={geometry} label={label} item={item} />
+        )
       }
       onPress={() => showOnMap({ item, geometry })}
     />
@@ -113,14 +115,14 @@ function PositionRow({ position }) {
   );
 }
 
-function NavigateButton({ geometry, label }) {
+function NavigateButton({ geometry, label, item }) {
   const { startNavigation } = useMapNavigation();
   return (
     <IconButton
       icon={NavigationIcon}
       label={`Navigate to ${label}`}
       color={colors.primary}
-      onPress={() => startNavigation({ geometry, label })}
+      onPress={() => startNavigation({ geometry, label, item })}
     />
   );
 }

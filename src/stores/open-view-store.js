@@ -12,7 +12,7 @@ const ASSUMED_VIEWPORT = { width: 360, height: 640 };
  *
  * `panel` is null, `{ type: "layers" }`, `{ type: "position", position }`,
  * `{ type: "chooser", items }` or an item. An item is `{ type: "note", id }` or
- * `{ type: "feature", layerId, id }`. `navTarget` is `{ lat, lon, label }` or null.
+ * `{ type: "feature", layerId, id }`. `navTarget` is `{ lat, lon, label, arrivalPanel }` or null.
  */
 export async function openViewStore({ storage, key, manifest }) {
   const store = await openPersistedStore({
@@ -23,6 +23,7 @@ export async function openViewStore({ storage, key, manifest }) {
       mode: "view",
       layerVisibility: {},
       navTarget: null,
+      listLayerId: null,
       listFilters: {},
     },
     transientState: {
@@ -111,6 +112,7 @@ export async function openViewStore({ storage, key, manifest }) {
       })),
 
     followGps: () => store.setState({ isFollowingGps: true }),
+    setListLayer: (listLayerId) => store.setState({ listLayerId }),
     setMode: (mode) => store.setState({ mode }),
     setNavTarget: (navTarget) => store.setState({ navTarget }),
     openPanel: (panel) => store.setState({ panel }),

@@ -80,6 +80,23 @@ test("within the fix's accuracy, Navigate-to shows the arrival", async () => {
   expect(await screen.findByText("You have arrived")).toBeVisible();
 });
 
+test("on arrival, Open shows the target's detail", async () => {
+  await navigateToFarManhole({ position: getTestPosition(99, 0) });
+  await pressButton("Open");
+  expect(
+    await screen.findByRole("button", { name: "Edit information" }),
+  ).toBeVisible();
+});
+
+test("one button on the map returns to the last list and its filter", async () => {
+  await renderMap();
+  await openList("Manholes");
+  await filterManholes("To inspect");
+  await pressButton("Back");
+  await pressButton("Back to the Manholes list");
+  expect(await screen.findByText(/^1 of 2/)).toBeVisible();
+});
+
 test("with a disturbed compass, Navigate-to says so and still gives the bearing", async () => {
   await navigateToFarManhole({ isCompassDisturbed: true });
   expect(await screen.findByText(/Compass disturbed/)).toBeVisible();

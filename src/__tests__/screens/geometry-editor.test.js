@@ -10,7 +10,6 @@ import {
 import {
   answerDialog,
   drawFeature,
-  enterText,
   getMapProps,
   openFeature,
   pressButton,

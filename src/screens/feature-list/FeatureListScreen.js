@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams, useRouter } from "expo-router";
+import { Redirect, useRouter } from "expo-router";
 import { useMemo, useState } from "react";
 
 import { Button } from "../../components/Button.js";
@@ -22,7 +22,9 @@ const PAGE_SIZE = 50;
 
 /** One layer's features, nearest first; a table's rows in their own order. */
 export function FeatureListScreen() {
-  const layer = useWorkspace().getLayer(useLocalSearchParams().layerId);
+  const layer = useWorkspace().getLayer(
+    useViewState((state) => state.listLayerId),
+  );
   return layer ? <FeatureList layer={layer} /> : <Redirect href="/map" />;
 }
 

@@ -57,7 +57,7 @@ export function FeatureRow({ layer, feature, origin }) {
           onPress={() => showOnMap({ item, geometry })}
         />
       }
-      onPress={() => startNavigation({ geometry, label })}
+      onPress={() => startNavigation({ geometry, label, item })}
     />
   );
 }

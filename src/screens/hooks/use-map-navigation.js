@@ -58,8 +58,8 @@ export function useMapNavigation() {
       router.dismissTo("/map");
     },
 
-    /** Navigates to the part of `geometry` that is nearest to the user. */
-    startNavigation({ geometry, label }) {
+    /** Navigates to the part of `geometry` that is nearest to the user. `item` is offered on arrival. */
+    startNavigation({ geometry, label, item }) {
       const origin =
         locationStore.getCurrentFix()?.position ??
         viewStore.getState().camera.center;
@@ -67,7 +67,12 @@ export function useMapNavigation() {
         listGeometrySegments(geometry),
         origin,
       ).position;
-      viewStore.setNavTarget({ lat, lon, label });
+      const arrivalPanel = item && {
+        type: item.type,
+        layerId: item.layerId,
+        id: item.id,
+      };
+      viewStore.setNavTarget({ lat, lon, label, arrivalPanel });
       viewStore.closePanel();
       router.navigate("/navigate");
     },

@@ -6,6 +6,7 @@ import {
   ArrowLeftIcon,
   CompassIcon,
   LayersIcon,
+  ListIcon,
   NotebookPenIcon,
   PentagonIcon,
   RefreshCwIcon,
@@ -29,7 +30,8 @@ import { ModeBar } from "./ModeBar.js";
 export function MapControls({ hasPanel, onBack }) {
   const router = useRouter();
   const { hasCompass, feedbackStore } = useApp();
-  const { viewStore, shapeStore } = useWorkspace();
+  const { getLayer, viewStore, shapeStore } = useWorkspace();
+  const listLayer = getLayer(useViewState((state) => state.listLayerId));
   const isFollowingCompass = useViewState((state) => state.isFollowingCompass);
 
   async function startMeasuring() {
@@ -51,11 +53,20 @@ export function MapControls({ hasPanel, onBack }) {
       topLeft={
         <>
           <NavigationBanner />
-          <MapButton
-            icon={RulerIcon}
-            label="Measure"
-            onPress={startMeasuring}
-          />
+          <View style={styles.tools}>
+            <MapButton
+              icon={RulerIcon}
+              label="Measure"
+              onPress={startMeasuring}
+            />
+            {listLayer && (
+              <MapButton
+                icon={ListIcon}
+                label={`Back to the ${listLayer.name} list`}
+                onPress={() => router.navigate("/features")}
+              />
+            )}
+          </View>
         </>
       }
       topRight={
@@ -139,6 +150,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colors.surface,
   },
+  tools: { flexDirection: "row", gap: 8 },
   title: { flex: 1, justifyContent: "center" },
   pressed: { opacity: 0.7 },
 });

@@ -26,6 +26,7 @@ import {
 import { ACCESS_PROBLEMS } from "../../lib/navigation/describe-location.js";
 import { normalizeDegrees } from "../../lib/navigation/great-circle.js";
 import { useGoBack } from "../hooks/use-go-back.js";
+import { useMapNavigation } from "../hooks/use-map-navigation.js";
 import { useSensor } from "../hooks/use-sensor.js";
 import { SensorHints } from "../map/SensorHints.js";
 import { useGuidance } from "./use-guidance.js";
@@ -36,6 +37,7 @@ export function NavigateScreen() {
   const { hasCompass, locationStore } = useApp();
   const { viewStore, headingStore } = useWorkspace();
   const { navTarget, guidance } = useGuidance();
+  const { showOnMap } = useMapNavigation();
   const goBack = useGoBack();
   useSensor(locationStore);
   useSensor(headingStore, hasCompass);
@@ -57,17 +59,23 @@ export function NavigateScreen() {
     router.dismissTo("/map");
   }
 
+  function openTarget() {
+    const { lon, lat, arrivalPanel } = navTarget;
+    showOnMap({
+      item: arrivalPanel,
+      geometry: { type: "Point", coordinates: [lon, lat] },
+    });
+    viewStore.setNavTarget(null);
+  }
+
+  const mainAction =
+    guidance?.hasArrived && navTarget.arrivalPanel
+      ? { label: "Open", onPress: openTarget }
+      : { label: "Show on map", icon: MapIcon, onPress: showRoute };
   const actions = (
     <ButtonRow>
       <Button label="Stop" onPress={stopNavigating} />
-      {navTarget && (
-        <Button
-          label="Show on map"
-          icon={MapIcon}
-          variant="primary"
-          onPress={showRoute}
-        />
-      )}
+      {navTarget && <Button variant="primary" {...mainAction} />}
     </ButtonRow>
   );
 

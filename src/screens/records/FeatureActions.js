@@ -11,6 +11,7 @@ import { ToolButton } from "../../components/ToolButton.js";
 import { useApp } from "../../contexts/AppContext.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { getEditPermissions } from "../../lib/editing/edit-permissions.js";
+import { createFeatureItem } from "../../lib/identify-items.js";
 import { useTakePhoto } from "../form/use-take-photo.js";
 import { useMapNavigation } from "../hooks/use-map-navigation.js";
 
@@ -88,7 +89,11 @@ export function FeatureActions({ layer, feature, title, onDeleted }) {
           icon={NavigationIcon}
           label="Navigate"
           onPress={() =>
-            startNavigation({ geometry: feature.geometry, label: title })
+            startNavigation({
+              geometry: feature.geometry,
+              label: title,
+              item: createFeatureItem({ layer, feature }),
+            })
           }
         />
       )}

@@ -123,6 +123,7 @@ export function SignInScreen() {
             ref={usernameInput}
             label="Username"
             autoComplete="username"
+            testID="username"
             value={username}
             hasError={Boolean(visibleErrors.username)}
             onChangeText={setUsername}

@@ -14,9 +14,9 @@ export function FeaturePanel({ layerId, id, onClose }) {
   const { manifest, getLayer } = useWorkspace();
   const layer = getLayer(layerId);
   const feature = useRecords().mapSource.getFeature(layerId, id);
-  if (!feature) {
+  if (!layer || !feature) {
     return (
-      <Sheet title={layer.name} onClose={onClose}>
+      <Sheet title="Feature" onClose={onClose}>
         <MissingRecord />
       </Sheet>
     );

@@ -83,6 +83,7 @@ function LayerRow({ layer }) {
 
 function LayerLegend({ layer }) {
   const router = useRouter();
+  const { viewStore } = useWorkspace();
   // Scale bands and data-defined colours give several classes with one label.
   const labelledClasses = (layer.style?.classes ?? []).filter(
     ({ label, symbols }) => label && symbols.length > 0,
@@ -91,17 +92,19 @@ function LayerLegend({ layer }) {
     labelledClasses.map((styleClass) => [styleClass.label, styleClass]),
   );
   const hiddenCount = classesByLabel.size - MAX_LEGEND_ROW_COUNT;
+
+  function openList() {
+    viewStore.setListLayer(layer.id);
+    viewStore.closePanel();
+    router.navigate("/features");
+  }
+
   return (
     <View style={styles.legend}>
       <Button
         label={layer.geometryType === "none" ? "List rows" : "List nearest"}
         icon={ListIcon}
-        onPress={() =>
-          router.navigate({
-            pathname: "/features",
-            params: { layerId: layer.id },
-          })
-        }
+        onPress={openList}
       />
       {[...classesByLabel.values()]
         .slice(0, MAX_LEGEND_ROW_COUNT)

@@ -61,6 +61,7 @@ export function NotePanel({ id, onClose }) {
             startNavigation({
               geometry: note.geometry,
               label: getNoteTitle(note),
+              item: { type: "note", id },
             })
           }
         />
