@@ -43,6 +43,7 @@ function getStroke({ symbol, isOutline, isDense, pixelRatio, dpPerUnit }) {
  * @param {number} [options.dpPerUnit] The scale of the path's coordinates.
  * @param {boolean} [options.isDense] Draws thin outlines as hairlines, since at their full width
  *   they would cover the fills.
+ * @param {number} [options.bearing] Turns a marker so that it is upright on a rotated map.
  * @returns {{ paint: object, markerCommands: string } | null} Null if nothing would show.
  */
 export function getSymbolPaint({
@@ -52,6 +53,7 @@ export function getSymbolPaint({
   kind = PIECE_KINDS.whole,
   dpPerUnit = 1,
   isDense = false,
+  bearing = 0,
 }) {
   const isPoint = layer.geometryType === "point";
   const hasArea = isPoint
@@ -78,7 +80,11 @@ export function getSymbolPaint({
   return {
     paint,
     markerCommands: isPoint
-      ? getMarkerCommands({ shape: symbol.markerShape, size })
+      ? getMarkerCommands({
+          shape: symbol.markerShape,
+          size,
+          rotationDegrees: bearing,
+        })
       : "",
   };
 }

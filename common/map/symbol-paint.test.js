@@ -80,3 +80,13 @@ for (const markerShape of [
     assert.deepEqual([(left + right) / 2, top].map(Math.round), [50, 40]);
   });
 }
+
+test("points a triangle east for a bearing of 90, which is up on screen", () => {
+  const { markerCommands } = getSymbolPaint({
+    symbol: { ...SYMBOL, markerShape: "triangle", markerSizeDp: 20 },
+    layer: { geometryType: "point" },
+    pixelRatio: 1,
+    bearing: 90,
+  });
+  assert.match(markerCommands, /^m10 0l/);
+});

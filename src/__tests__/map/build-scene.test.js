@@ -1,4 +1,4 @@
-import { openGridSource } from "../../../test-support/package/open-grid-source.js";
+import { openGridSource } from "../../../test-support/jest/map/open-grid-source.js";
 import {
   getGridPosition,
   STATUS_COLORS,

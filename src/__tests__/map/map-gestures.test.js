@@ -7,7 +7,7 @@ import {
   sendGestureEvent,
   startDrag,
   VIEWPORT,
-} from "../../../test-support/package/render-map-view.js";
+} from "../../../test-support/jest/map/render-map-view.js";
 import { getPosition, MAX_ZOOM } from "../../lib/map/camera.js";
 
 const CENTER_HANDLE = {
@@ -99,6 +99,24 @@ test("ignores a new camera that arrives during a pan", () => {
   expect(onCameraChange.mock.calls[0][0].center).toEqual(
     expectPositionAt([100, 400]),
   );
+});
+
+test("keeps a second pan when the first one's camera arrives late", () => {
+  const onPress = jest.fn();
+  const { onCameraChange, setProps } = renderMapView({ onPress });
+  performDrag([
+    [150, 400],
+    [200, 400],
+  ]);
+  performDrag([
+    [150, 400],
+    [200, 400],
+  ]);
+  setProps({ camera: onCameraChange.mock.calls[0][0] });
+  sendGestureEvent("map-tap", "onEnd", { x: 200, y: 400 });
+  expect(onPress).toHaveBeenCalledWith({
+    position: expectPositionAt([100, 400]),
+  });
 });
 
 test("zooms in one level on a double tap", () => {

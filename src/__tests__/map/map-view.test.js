@@ -3,7 +3,7 @@ import { getGridPosition } from "../../../test-support/package/package-inputs.js
 import {
   CAMERA,
   renderMapView,
-} from "../../../test-support/package/render-map-view.js";
+} from "../../../test-support/jest/map/render-map-view.js";
 
 jest.useFakeTimers();
 

@@ -13,6 +13,7 @@ const REPORTER_NAMES = [
   "reportHandlePress",
   "reportHandleDrag",
   "reportStroke",
+  "reportEditEnd",
 ];
 
 class FakeSharedValue {

@@ -1,4 +1,4 @@
-import { openGridSource } from "../../../test-support/package/open-grid-source.js";
+import { openGridSource } from "../../../test-support/jest/map/open-grid-source.js";
 import { getGridPosition } from "../../../test-support/package/package-inputs.js";
 import { getDistanceMeters } from "../../lib/navigation/great-circle.js";
 

@@ -65,6 +65,7 @@ export function MapView({
   handles = null,
   handleColor,
   isFreehand = false,
+  onCameraChange,
   onViewportChange,
   ...callbacks
 }) {
@@ -81,18 +82,22 @@ export function MapView({
     [handles, frame],
   );
 
-  const { onCameraChange } = callbacks;
-  const { liveCamera, activeGestureCount } = useLiveCamera({
-    camera,
-    headingDegrees,
-    onCameraChange,
-  });
+  const { liveCamera, activeGestureCount, applyCamera, commitCamera } =
+    useLiveCamera({
+      camera,
+      headingDegrees,
+      onCameraChange,
+    });
   const touchStart = useSharedValue([0, 0]);
   const drag = useSharedValue(null);
   const stroke = useSharedValue([]);
   const gesture = createMapGesture({
     sharedValues: { liveCamera, activeGestureCount, touchStart, drag, stroke },
-    reporters: createGestureReporters(callbacks),
+    reporters: createGestureReporters({
+      ...callbacks,
+      applyCamera,
+      commitCamera,
+    }),
     viewport,
     handles: visibleHandles,
     isEditing: handles !== null || isFreehand,

@@ -10,7 +10,8 @@ const STROKE_TOLERANCE_DP = 2;
  * callbacks, which take longitude and latitude.
  */
 export function createGestureReporters({
-  onCameraChange,
+  applyCamera,
+  commitCamera,
   onPress,
   onLongPress,
   onHandlePress,
@@ -18,7 +19,9 @@ export function createGestureReporters({
   onFreehandEnd,
 }) {
   return {
-    reportCamera: (camera) => onCameraChange(fromWorldCamera(camera)),
+    reportCamera: (camera) => commitCamera(fromWorldCamera(camera)),
+    // The camera may have changed while the finger held the map still.
+    reportEditEnd: applyCamera,
     reportPress: (point) => onPress?.({ position: unprojectPoint(point) }),
     reportLongPress: (point) =>
       onLongPress?.({ position: unprojectPoint(point) }),

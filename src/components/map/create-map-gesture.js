@@ -30,7 +30,8 @@ function createPanGesture({
 }) {
   const { liveCamera, activeGestureCount, touchStart, drag, stroke } =
     sharedValues;
-  const { reportCamera, reportHandleDrag, reportStroke } = reporters;
+  const { reportCamera, reportHandleDrag, reportStroke, reportEditEnd } =
+    reporters;
   return Gesture.Pan()
     .withTestId("map-pan")
     .averageTouches(true)
@@ -85,8 +86,10 @@ function createPanGesture({
             drag.get().id,
             getWorldPoint(camera, drag.get().offset),
           );
+        scheduleOnRN(reportEditEnd);
       } else if (stroke.get().length > 0) {
         if (isSuccessful) scheduleOnRN(reportStroke, stroke.get(), camera);
+        scheduleOnRN(reportEditEnd);
       } else if (activeGestureCount.get() === 0) {
         scheduleOnRN(reportCamera, camera);
       }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { toWorldCamera } from "../../lib/map/camera.js";
@@ -6,6 +6,10 @@ import { toWorldCamera } from "../../lib/map/camera.js";
 // The heading has settled once it stays within this angle for this long.
 const SETTLE_TOLERANCE_DEGREES = 5;
 const SETTLE_DELAY_MS = 500;
+
+function getCameraKey({ center, zoom, bearing }) {
+  return [...center, zoom, bearing].join();
+}
 
 function getAngleDifference(first, second) {
   "worklet";
@@ -74,10 +78,26 @@ export function useLiveCamera({ camera, headingDegrees, onCameraChange }) {
   const liveCamera = useSharedValue({ x, y, zoom, bearing });
   const activeGestureCount = useSharedValue(0);
 
-  useEffect(() => {
+  const [reportedKeys] = useState(() => new Set());
+  const cameraKey = getCameraKey(camera);
+
+  const applyCamera = useCallback(() => {
     if (activeGestureCount.get() > 0) return;
     liveCamera.set({ x, y, zoom, bearing: headingDegrees?.get() ?? bearing });
   }, [x, y, zoom, bearing, headingDegrees, liveCamera, activeGestureCount]);
+
+  useEffect(() => {
+    // A camera that a gesture reported is on screen already, or a later gesture has moved past it.
+    if (reportedKeys.delete(cameraKey)) return;
+    reportedKeys.clear();
+    applyCamera();
+  }, [cameraKey, reportedKeys, applyCamera]);
+
+  function commitCamera(nextCamera) {
+    const nextKey = getCameraKey(nextCamera);
+    if (nextKey !== cameraKey) reportedKeys.add(nextKey);
+    onCameraChange(nextCamera);
+  }
 
   function reportBearing() {
     const heading = headingDegrees?.get() ?? bearing;
@@ -91,5 +111,5 @@ export function useLiveCamera({ camera, headingDegrees, onCameraChange }) {
     headingDegrees,
     onSettle: reportBearing,
   });
-  return { liveCamera, activeGestureCount };
+  return { liveCamera, activeGestureCount, applyCamera, commitCamera };
 }

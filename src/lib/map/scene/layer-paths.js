@@ -88,7 +88,7 @@ export function buildLayerPaths(
   { layer, reader },
   { frame, pieces, piecesPerPath },
 ) {
-  const { bounds, zoom, pixelRatio } = frame;
+  const { bounds, zoom, pixelRatio, bearing } = frame;
   const { dpPerUnit, matrix, getPathData } = createPathSpace({
     bounds,
     zoom,
@@ -114,6 +114,7 @@ export function buildLayerPaths(
       pixelRatio,
       dpPerUnit,
       isDense,
+      bearing,
     });
     if (!style) return;
     const { paint, markerCommands } = style;

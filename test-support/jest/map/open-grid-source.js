@@ -2,8 +2,8 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createMapSource } from "../../src/lib/map/create-map-source.js";
-import { openPackageBytes } from "./open-package-bytes.js";
+import { createMapSource } from "../../../src/lib/map/create-map-source.js";
+import { openPackageBytes } from "../../package/open-package-bytes.js";
 
 const bytesBySize = new Map();
 
@@ -12,7 +12,7 @@ function buildGridPackage(size) {
   try {
     const outputPath = join(outputDirectory, "package.zip");
     execFileSync(process.execPath, [
-      require.resolve("./write-grid-package.js"),
+      require.resolve("../../package/write-grid-package.js"),
       outputPath,
       String(size),
     ]);
@@ -23,7 +23,7 @@ function buildGridPackage(size) {
 }
 
 /**
- * For Jest: opens a new map source on the package of `createGridProject(size)`.
+ * Opens a new map source on the package of `createGridProject(size)`.
  *
  * @param {number} [size]
  */

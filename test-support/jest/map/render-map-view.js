@@ -3,14 +3,14 @@ import { Profiler } from "react";
 import { Dimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { MapView } from "../../src/components/map/MapView.js";
+import { MapView } from "../../../src/components/map/MapView.js";
 import { openGridSource } from "./open-grid-source.js";
-import { getGridPosition } from "./package-inputs.js";
+import { getGridPosition } from "../../package/package-inputs.js";
 
 export const VIEWPORT = { width: 400, height: 800 };
 export const CAMERA = { center: getGridPosition(1, 1), zoom: 19, bearing: 0 };
 
-/** For Jest: renders MapView on the small grid project, and counts what it does after mounting. */
+/** Renders MapView on the small grid project, and counts what it does after mounting. */
 export function renderMapView(initialProps) {
   const { source, editFeature } = openGridSource();
   const onRender = jest.fn();
