@@ -17,6 +17,7 @@ const SIZE_PIXELS = 512;
 const PIXEL_RATIO = SIZE_PIXELS / TILE_SIZE_DP;
 const MAX_CELL_SIZE_DP = 1.5;
 const PIECES_PER_RUN = 32;
+const MIN_PIXEL_COVERAGE = 0.2;
 // A 16-entry palette halves an image. It has room for this many colors and their edge shades.
 const MAX_SMALL_PALETTE_COLOR_COUNT = 4;
 
@@ -62,9 +63,21 @@ function batchPieces(pieces) {
   return batches;
 }
 
-function encodeImage({ context, colorCount }) {
+/** The palette would merge the faintest edge pixels with the background, and so tint it. */
+function clearFaintPixels(data, minAlpha) {
+  for (let offset = 3; offset < data.length; offset += 4) {
+    if (data[offset] < minAlpha) data[offset] = 0;
+  }
+}
+
+function encodeImage({ context, opacitiesByColor }) {
   const { data } = context.getImageData(0, 0, SIZE_PIXELS, SIZE_PIXELS);
-  const colors = colorCount <= MAX_SMALL_PALETTE_COLOR_COUNT ? 16 : 256;
+  clearFaintPixels(
+    data,
+    255 * MIN_PIXEL_COVERAGE * Math.min(1, ...opacitiesByColor.values()),
+  );
+  const colors =
+    opacitiesByColor.size <= MAX_SMALL_PALETTE_COLOR_COUNT ? 16 : 256;
   return sharp(data, {
     raw: { width: SIZE_PIXELS, height: SIZE_PIXELS, channels: 4 },
   })
@@ -96,7 +109,9 @@ export function drawOverviewTile({ layer, tile, levelZoom, pieces }) {
   const gridUnitsPerDp = getGridSize(levelZoom) / getWorldSizeDp(tile.zoom);
   const cellSize =
     Math.min(getSymbolMarginDp(layer) / 3, MAX_CELL_SIZE_DP) * gridUnitsPerDp;
-  const colors = new Set();
+  const opacitiesByColor = new Map();
+  const addColor = (color, opacity) =>
+    opacitiesByColor.set(`${color}/${opacity}`, opacity);
   for (const batch of batchPieces(removeCoveredPieces({ pieces, cellSize }))) {
     const [{ classIndex, kind }] = batch;
     const subpaths = batch.map(getPathData);
@@ -115,9 +130,9 @@ export function drawOverviewTile({ layer, tile, levelZoom, pieces }) {
         pathData: subpaths.join(markerCommands) + markerCommands,
         paint,
       });
-      if (paint.fill !== "none") colors.add(paint.fill);
-      if (paint.stroke) colors.add(paint.stroke);
+      if (paint.fill !== "none") addColor(paint.fill, paint.fillOpacity);
+      if (paint.stroke) addColor(paint.stroke, paint.strokeOpacity);
     }
   }
-  return encodeImage({ context, colorCount: colors.size });
+  return encodeImage({ context, opacitiesByColor });
 }
