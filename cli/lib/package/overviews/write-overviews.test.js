@@ -43,7 +43,7 @@ test("draws no overview of a sparse layer", async () => {
 test("draws overviews only at the zooms where a layer is dense", () => {
   assert.deepEqual(
     denseReader.listImageLevels().map(({ zoom }) => zoom),
-    [11, 12, 13, 14],
+    [12, 13, 14],
   );
 });
 
