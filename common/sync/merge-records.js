@@ -1,4 +1,5 @@
 import { dequal } from "dequal/lite";
+import { getAttribute } from "../validation/validate-attributes.js";
 
 const ATTRIBUTE_KEY_PREFIX = "attribute:";
 
@@ -152,9 +153,9 @@ function listFields(mine, server) {
 }
 
 function getFieldValue({ kind, name }, record) {
-  return (
-    (kind === "attribute" ? record.attributes[name] : record[kind]) ?? null
-  );
+  return kind === "attribute"
+    ? getAttribute(record.attributes, name)
+    : (record[kind] ?? null);
 }
 
 function isFieldEqual(field, first, second) {
