@@ -5,9 +5,8 @@ import path from "node:path";
 import { getCrsWkt } from "../../cli/lib/crs/spatial-reference.js";
 import { loadGdal } from "../../cli/lib/gdal/load-gdal.js";
 import {
-  OPEN_VECTOR,
-  openGdalDataset,
   translateVector,
+  withVectorDataset,
 } from "../../cli/lib/gdal/run-utility.js";
 import {
   addSpatialReference,
@@ -139,17 +138,17 @@ export async function createConvertedTrees(t, fileName, args = []) {
   const inputPath = path.join(await createDataProject(t), "data.gpkg");
   const directory = createDirectory(t);
   const gdal = await loadGdal();
-  const source = openGdalDataset(gdal, {
-    gdalPath: gdal.mountFile(inputPath),
-    kind: OPEN_VECTOR,
-    drivers: ["GPKG"],
-  });
-  translateVector(gdal, {
-    source,
-    outputPath: gdal.mountFile(path.join(directory, fileName)),
-    args,
-  });
-  gdal.call("GDALClose", source);
+  withVectorDataset(
+    gdal,
+    { gdalPath: gdal.mountFile(inputPath), drivers: ["GPKG"] },
+    (source) => {
+      translateVector(gdal, {
+        source,
+        outputPath: gdal.mountFile(path.join(directory, fileName)),
+        args,
+      });
+    },
+  );
   return directory;
 }
 

@@ -1,5 +1,5 @@
 export const OPEN_RASTER = 0x02;
-export const OPEN_VECTOR = 0x04;
+const OPEN_VECTOR = 0x04;
 const OPEN_VERBOSE_ERROR = 0x40;
 
 /**
@@ -29,6 +29,16 @@ export function openGdalDataset(
       ),
     ),
   );
+}
+
+/** Runs `operation` on a vector dataset that is open only meanwhile. `options` are those of `openGdalDataset`. */
+export function withVectorDataset(gdal, options, operation) {
+  const dataset = openGdalDataset(gdal, { ...options, kind: OPEN_VECTOR });
+  try {
+    return operation(dataset);
+  } finally {
+    gdal.call("GDALClose", dataset);
+  }
 }
 
 function withOptions(gdal, { typeName, args }, operation) {

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 
 import { isExpressionTrue } from "@fieldpeg/common/expressions/evaluate-expression.js";
 import fc from "fast-check";
@@ -173,6 +174,8 @@ test("a damaged project gives a message, or layers that can be drawn", async (t)
       input.map(createProjectFile),
       async ([fileName, content]) => {
         writeFiles(projectDirectory, { [fileName]: content });
+        // The SQLite binding frees its statements only between turns of the event loop.
+        await setImmediate();
         let project;
         try {
           project = await loadProject({

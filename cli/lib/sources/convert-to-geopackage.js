@@ -1,11 +1,7 @@
 import { existsSync } from "node:fs";
 
 import { GdalError, loadGdal } from "../gdal/load-gdal.js";
-import {
-  OPEN_VECTOR,
-  openGdalDataset,
-  translateVector,
-} from "../gdal/run-utility.js";
+import { translateVector, withVectorDataset } from "../gdal/run-utility.js";
 import { openDatabase, quoteIdentifier } from "../geopackage/open-database.js";
 import { checkFeatureCount } from "./check-feature-count.js";
 import { listConversionInputs } from "./list-conversion-inputs.js";
@@ -19,12 +15,7 @@ const HARMLESS_WARNING_PATTERN =
 const ENCODING_WARNING_PATTERN = /Recode from|couldn't be converted correctly/;
 
 function convertInput({ gdal, input, outputPath, filePath }) {
-  const source = openGdalDataset(gdal, {
-    ...input,
-    kind: OPEN_VECTOR,
-    drivers: [input.driver],
-  });
-  try {
+  withVectorDataset(gdal, { ...input, drivers: [input.driver] }, (source) => {
     for (
       let index = 0;
       index < gdal.call("GDALDatasetGetLayerCount", source);
@@ -56,9 +47,7 @@ function convertInput({ gdal, input, outputPath, filePath }) {
       outputPath: gdal.mountFile(outputPath),
       args,
     });
-  } finally {
-    gdal.call("GDALClose", source);
-  }
+  });
 }
 
 /** GDAL reads malformed WKT as a null geometry, without an error. */

@@ -3,11 +3,7 @@ import { createReadStream, existsSync, readdirSync, statSync } from "node:fs";
 import path from "node:path";
 
 import { loadGdal } from "../gdal/load-gdal.js";
-import {
-  OPEN_VECTOR,
-  openGdalDataset,
-  translateVector,
-} from "../gdal/run-utility.js";
+import { translateVector, withVectorDataset } from "../gdal/run-utility.js";
 
 const MULTI_TYPE_NAMES = {
   point: "MULTIPOINT",
@@ -75,12 +71,8 @@ function listTableArguments(table) {
  */
 export async function writeWorkingCopy({ dataset, tables, outputPath }) {
   const gdal = await loadGdal();
-  const source = openGdalDataset(gdal, {
-    gdalPath: gdal.mountFile(dataset.database.location()),
-    kind: OPEN_VECTOR,
-    drivers: ["GPKG"],
-  });
-  try {
+  const gdalPath = gdal.mountFile(dataset.database.location());
+  withVectorDataset(gdal, { gdalPath, drivers: ["GPKG"] }, (source) => {
     for (const { name } of dataset.entries) {
       const table = tables.find(({ tableName }) => tableName === name);
       const args = ["-f", "GPKG", ...listTableArguments(table), name];
@@ -91,7 +83,5 @@ export async function writeWorkingCopy({ dataset, tables, outputPath }) {
         args,
       });
     }
-  } finally {
-    gdal.call("GDALClose", source);
-  }
+  });
 }

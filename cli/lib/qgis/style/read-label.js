@@ -19,6 +19,8 @@ const CAPITALIZATION_FUNCTIONS = new Map([
   ["1004", "title"],
 ]);
 const MIN_TEXT_SIZE_DP = 9;
+/** Replaces a font size in map units, which would suit only one scale. */
+const GROUND_TEXT_SIZE_DP = 11;
 const MAX_HALO_WIDTH_DP = 3;
 const LIGHT_COLOR_PATTERN = /^#([c-f].){2}/;
 /** The value of `@map_scale` in labels, whose text is computed once. */
@@ -135,7 +137,9 @@ function readAppearance(rule, { qgisLayer, addNote }) {
     });
   if (isGroundUnit(fontSizeUnit)) addNote(UNIFORM_LABEL_NOTE);
   return {
-    sizeDp: Math.max(readSize(fontSize, fontSizeUnit), MIN_TEXT_SIZE_DP),
+    sizeDp: isGroundUnit(fontSizeUnit)
+      ? GROUND_TEXT_SIZE_DP
+      : Math.max(readSize(fontSize, fontSizeUnit), MIN_TEXT_SIZE_DP),
     isBold:
       isBoldWeight(readNumber(fontWeight, 0)) ||
       isTrue(forcedBold) ||

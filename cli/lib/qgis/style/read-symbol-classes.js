@@ -51,7 +51,7 @@ function readSymbolLayers(symbolElement, { addNote }) {
     !(isDisplaced(layer) && layer.className === "SimpleMarker");
   const isMarkerChain = ({ className, properties }) =>
     className === "MarkerLine" &&
-    /\b(interval|vertex)\b/i.test(
+    /\b(interval|vertex|innerVertices)\b/i.test(
       properties.placements ?? properties.placement,
     );
   const keptLayers = layers.some(isCentral)
