@@ -188,3 +188,13 @@ test("a file that has lost its sync tables imports no duplicates", async (t) => 
   office.execute("DROP TABLE fieldpeg_records; DROP TABLE fieldpeg_links");
   assert.equal(await office.runCommand("import"), "No rows were changed.\n");
 });
+
+test("invariant 10: a field feature in a column with M values creates no revision", async (t) => {
+  const { office, device } = await createPublishedOffice(t, backend);
+  office.execute("UPDATE gpkg_geometry_columns SET m = 1");
+  await addPipe(device);
+  await device.sync();
+  await office.runCommand("import");
+  await office.runCommand("publish");
+  assert.equal(await office.getHeadSequence(), 7);
+});

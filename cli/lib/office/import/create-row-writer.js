@@ -27,13 +27,13 @@ export function createRowWriter(table) {
     statements.get(sql).run(...values);
   }
 
-  function createGeometryCells({ geometry, row, baseGeometry }) {
+  function createGeometryCells({ geometry, row, base }) {
     const cell = { name: geometryColumn?.name ?? "geometry", value: geometry };
     if (!geometryColumn)
       return geometry
         ? [{ ...cell, reason: "The table has no geometry column." }]
         : [];
-    if (row?.isGeometryReadOnly)
+    if ((base ?? row)?.isGeometryReadOnly)
       return [
         {
           ...cell,
@@ -46,7 +46,7 @@ export function createRowWriter(table) {
         geometry,
         transformer: table.transformer,
         sourceGeometry: row?.sourceGeometry,
-        knownGeometries: [row?.geometry, baseGeometry],
+        knownGeometries: [row?.geometry, base?.geometry],
       });
       const columnValue = encodeGeometry(restored, geometryColumn);
       envelopes.push(getEnvelope(restored));
@@ -112,11 +112,11 @@ export function createRowWriter(table) {
       ];
     },
 
-    /** `baseGeometry` is the server's form of the row's current geometry, if known. */
-    updateRow({ row, attributes, geometry, baseGeometry }) {
+    /** `base` is the server's record that holds the row's current geometry, if there is one. */
+    updateRow({ row, attributes, geometry, base }) {
       const cells = createAttributeCells(table, attributes);
       if (geometry !== undefined)
-        cells.push(...createGeometryCells({ geometry, row, baseGeometry }));
+        cells.push(...createGeometryCells({ geometry, row, base }));
       const writable = cells.filter((cell) => !cell.reason);
       const refused = cells.filter((cell) => cell.reason);
       if (!catchConstraintError(() => updateCells(row.id, writable)))

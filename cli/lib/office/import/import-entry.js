@@ -71,7 +71,7 @@ export function importEntry({
     const refusedCells = rowWriter.updateRow({
       ...changes,
       row: previousRow,
-      baseGeometry: isGeometryInStep ? base?.geometry : null,
+      base: isGeometryInStep ? base : null,
     });
     return { action: written.length > 0 ? "changed" : null, refusedCells };
   }

@@ -96,10 +96,12 @@ function findChange({ table, entry, row, summary }) {
       formatConflict({ table, entry, row, differences: conflicts }),
     );
 
-  const flags = row && {
-    excluded: !row.isExported,
-    isGeometryReadOnly: Boolean(row.isGeometryReadOnly),
-  };
+  // A shape from the field gets empty M values in an M column, and still stays editable.
+  const hasOfficeGeometry = officeChanges.some(
+    ({ kind }) => kind !== "attribute",
+  );
+  const { isGeometryReadOnly } = row && hasOfficeGeometry ? row : latest;
+  const flags = row && { excluded: !row.isExported, isGeometryReadOnly };
   if (officeChanges[0]?.kind === "deleted") {
     const content = { ...mine, ...flags, serverVersion: latest.serverVersion };
     return {
@@ -110,12 +112,12 @@ function findChange({ table, entry, row, summary }) {
     };
   }
 
-  const hasFlagChange =
+  const hasCrossedFilter =
     row &&
     !latest.deleted &&
     conflicts.length === 0 &&
-    Object.keys(flags).some((name) => flags[name] !== Boolean(latest[name]));
-  if (officeChanges.length === 0 && !hasFlagChange && !latest.isLost)
+    flags.excluded !== Boolean(latest.excluded);
+  if (officeChanges.length === 0 && !hasCrossedFilter && !latest.isLost)
     return null;
   const details = officeChanges.map((difference) =>
     getColumnName(table, difference),

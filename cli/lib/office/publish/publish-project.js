@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import path from "node:path";
 import { connectToServer } from "../../account/connect-to-server.js";
 import { CommandError } from "../../command-error.js";
 import { loadProject } from "../../project/load-project.js";
@@ -45,15 +47,17 @@ export async function publishProject({
   const files = openGeoPackageFiles({ isDryRun });
   let project;
   try {
-    project = await loadProject({ projectDirectory, environment, settings });
-    if (project.publishBlockers.length > 0)
-      throw new CommandError(project.publishBlockers.join(" "));
     const known = readPublication({ projectDirectory, serverId }) ?? {
       serverId,
       projectId: randomUUID(),
       packageVersion: 0,
       tables: [],
     };
+    rollBackJournals({ files, projectDirectory, tables: known.tables });
+    project = await loadProject({ projectDirectory, environment, settings });
+    if (project.publishBlockers.length > 0)
+      throw new CommandError(project.publishBlockers.join(" "));
+
     const publication = {
       ...known,
       tables: describeTables({
@@ -62,6 +66,7 @@ export async function publishProject({
         knownTables: known.tables,
       }),
     };
+    if (!isDryRun) await writePublication({ projectDirectory, publication });
     const tables = await openTables({ files, publication, project, context });
     const run = { context, server, project, publication, files, tables };
     await (isDryRun
@@ -85,6 +90,15 @@ async function checkUsernames(server, usernames) {
     throw new CommandError(
       `User "${unknownName}" does not exist. Add them with "fieldpeg user add".`,
     );
+}
+
+// A killed writer leaves a journal, which the project's read-only connections cannot roll back.
+function rollBackJournals({ files, projectDirectory, tables }) {
+  const filePaths = tables.map((table) =>
+    path.resolve(projectDirectory, table.path),
+  );
+  for (const filePath of filePaths.filter(existsSync))
+    files.getFile(filePath).execute("PRAGMA schema_version");
 }
 
 async function openTables({ files, publication, project, context }) {
@@ -152,7 +166,7 @@ async function runPublish({
 }) {
   const { workingDirectory: projectDirectory, output } = context;
   const { projectId } = publication;
-  await writePublication({ projectDirectory, publication });
+
   const remoteProject = await server.createProject({
     id: projectId,
     name: project.name,
