@@ -21,7 +21,11 @@ const ENVIRONMENT_SCHEMA = {
     DATA_DIRECTORY: { ...STRING, default: "data" },
     TLS_CERT_FILE: STRING,
     TLS_KEY_FILE: STRING,
-    TRUST_PROXY: { ...STRING, default: "false" },
+    TRUST_PROXY: {
+      ...STRING,
+      pattern: "^(true|false|[\\da-fA-F.:/, ]+)$",
+      default: "false",
+    },
     S3_ENDPOINT: { ...STRING, pattern: "^https?://" },
     S3_BUCKET: STRING,
     S3_REGION: { ...STRING, default: "us-east-1" },
