@@ -4,9 +4,10 @@ import { getGridSize } from "./display-pieces.js";
 import { getWorldSizeDp } from "./mercator.js";
 import { decodePathCommands, encodePathCommands } from "./path-commands.js";
 
-// Beyond this radius a piece is clipped first: a renderer computes every dash of a path,
-// visible or not, and its float32 coordinates lose precision.
-const MAX_UNCLIPPED_RADIUS_DP = 4096;
+// A larger piece is clipped first, since float32 pixel coordinates lose precision.
+const MAX_UNCLIPPED_RADIUS_DP = 2 ** 18;
+// A renderer computes every dash of a path, visible or not.
+const MAX_UNCLIPPED_DASHED_RADIUS_DP = 2 ** 12;
 // Keeps the edges that clipping adds out of sight.
 const CLIP_MARGIN_DP = 64;
 // Skia treats a matrix with a much smaller scale as singular.
@@ -21,8 +22,9 @@ const MIN_DP_PER_UNIT = 2 ** -12;
  * @param {number[]} options.bounds The view, in world coordinates.
  * @param {number} options.zoom
  * @param {number} options.levelZoom The level of detail of the pieces.
+ * @param {object} options.style The style that draws them.
  */
-export function createPathSpace({ bounds, zoom, levelZoom }) {
+export function createPathSpace({ bounds, zoom, levelZoom, style }) {
   const gridSize = getGridSize(levelZoom);
   const dpPerGridUnit = getWorldSizeDp(zoom) / gridSize;
   const dpPerUnit = Math.max(dpPerGridUnit, MIN_DP_PER_UNIT);
@@ -31,7 +33,12 @@ export function createPathSpace({ bounds, zoom, levelZoom }) {
   const clipBounds = padBounds(gridBounds, CLIP_MARGIN_DP / dpPerGridUnit);
   const originX = Math.round(gridBounds[0]);
   const originY = Math.round(gridBounds[1]);
-  const maxRadius = MAX_UNCLIPPED_RADIUS_DP / dpPerGridUnit;
+  const hasDashes = style.classes.some(({ symbols }) =>
+    symbols.some(({ dashDp }) => dashDp),
+  );
+  const maxRadius =
+    (hasDashes ? MAX_UNCLIPPED_DASHED_RADIUS_DP : MAX_UNCLIPPED_RADIUS_DP) /
+    dpPerGridUnit;
 
   function convertPoint(point) {
     return [

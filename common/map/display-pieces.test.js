@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { Path2D, createCanvas } from "@napi-rs/canvas";
 import fc from "fast-check";
 import {
+  createSingleStyle,
   createSquareRing,
   getGridPosition,
 } from "../../test-support/package/package-inputs.js";
@@ -38,13 +39,18 @@ function createPieces(geometry, levelZoom = MAX_LEVEL_ZOOM) {
   });
 }
 
-function createSpace({ position, zoom }) {
+function createSpace({ position, zoom, dashDp }) {
   const point = projectPosition(position);
   const bounds = padBounds(
     [...point, ...point],
     VIEW_SIZE_DP / 2 / getWorldSizeDp(zoom),
   );
-  return createPathSpace({ bounds, zoom, levelZoom: MAX_LEVEL_ZOOM });
+  return createPathSpace({
+    bounds,
+    zoom,
+    levelZoom: MAX_LEVEL_ZOOM,
+    style: createSingleStyle({ dashDp }),
+  });
 }
 
 /** Fills a polygon with Skia in a view around `position`, and returns the share covered. */
@@ -120,6 +126,24 @@ test("keeps the coordinates of a polygon far larger than the view exact in float
     .match(/\d+/g)
     .map(Number);
   assert.ok(Math.max(...numbers) < 2 ** 16);
+});
+
+test("clips a dashed outline that is 100 views long", () => {
+  const { getPathData } = createSpace({
+    position: [8, 48],
+    zoom: 23,
+    dashDp: [4, 4],
+  });
+  const geometry = {
+    type: "Polygon",
+    coordinates: [createSquareRing({ column: 0, row: 0, size: 6 })],
+  };
+  const numbers = createPieces(geometry)
+    .map(getPathData)
+    .join("")
+    .match(/\d+/g)
+    .map(Number);
+  assert.ok(Math.max(...numbers) < 1000);
 });
 
 test("draws the finest level at a zoom far below it", () => {

@@ -100,6 +100,7 @@ export function drawOverviewTile({ layer, tile, levelZoom, pieces }) {
     bounds: getTileBounds(tile),
     zoom: tile.zoom,
     levelZoom,
+    style: layer.style,
   });
   const context = createCanvas(SIZE_PIXELS, SIZE_PIXELS).getContext("2d");
   context.scale(PIXEL_RATIO, PIXEL_RATIO);

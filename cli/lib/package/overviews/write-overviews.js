@@ -31,8 +31,9 @@ import { createTableWriter } from "../create-table-writer.js";
 const MAX_OVERVIEW_ZOOM = 16;
 // The lowest level shows the whole layer at most this large. Below it, that level is scaled down.
 const MAX_LOWEST_LEVEL_SIZE_DP = 192;
-// A phone shows 5 to 10 tiles, so a view draws at most about 10,000 pieces of one layer as paths.
-const MAX_VECTOR_TILE_COST = 1400;
+// A tile is dense if both it and the 3 × 3 tiles around it, about one phone screen, cost this much.
+const DENSE_TILE_COST = 1400;
+const DENSE_NEIGHBORHOOD_COST = 8000;
 // A view shows a layer as images or as paths, never both, so images extend one screen around
 // each dense tile.
 const SURROUNDING_TILE_COUNT = 6;
@@ -70,15 +71,21 @@ function listOverviewTiles({ entry, layer, layerBounds, latitude, display }) {
     descriptors: display.levels,
     entry,
   });
+  function reachesCost({ zoom, bounds, cost }) {
+    const pieces = readDisplayPieces({ zoom, bounds, limit: cost });
+    return pieces.reduce((sum, piece) => sum + getPieceCost(piece), 0) >= cost;
+  }
+
   function isDense(tile) {
-    const pieces = readDisplayPieces({
-      zoom: tile.zoom,
-      bounds: getTileBounds(tile),
-      limit: MAX_VECTOR_TILE_COST,
-    });
+    const { zoom } = tile;
+    const bounds = getTileBounds(tile);
     return (
-      pieces.reduce((sum, piece) => sum + getPieceCost(piece), 0) >=
-      MAX_VECTOR_TILE_COST
+      reachesCost({ zoom, bounds, cost: DENSE_TILE_COST }) &&
+      reachesCost({
+        zoom,
+        bounds: padBounds(bounds, 1 / 2 ** zoom),
+        cost: DENSE_NEIGHBORHOOD_COST,
+      })
     );
   }
 

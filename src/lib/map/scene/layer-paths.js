@@ -1,7 +1,8 @@
-import { padBounds } from "@fieldpeg/common/map/bounds.js";
+import { intersectsBounds, padBounds } from "@fieldpeg/common/map/bounds.js";
 import { createPathSpace } from "@fieldpeg/common/map/create-path-space.js";
 import {
   createDisplayPieces,
+  getGridSize,
   PIECE_KINDS,
 } from "@fieldpeg/common/map/display-pieces.js";
 import { matchStyleClasses } from "@fieldpeg/common/map/match-style-classes.js";
@@ -58,11 +59,12 @@ export function collectLayerPieces(
       (piece) => !records.replacedIndexes.has(piece.featureIndex),
     );
   }
-  return pieces.concat(
-    records
-      .findRecords(bounds)
-      .flatMap((record) => getRecordPieces({ record, layer, levelZoom })),
-  );
+  const gridBounds = bounds.map((value) => value * getGridSize(levelZoom));
+  const recordPieces = records
+    .findRecords(bounds)
+    .flatMap((record) => getRecordPieces({ record, layer, levelZoom }))
+    .filter((piece) => intersectsBounds(piece.bounds, gridBounds));
+  return pieces.concat(recordPieces);
 }
 
 function splitIntoBatches(items, batchSize) {
@@ -93,6 +95,7 @@ export function buildLayerPaths(
     bounds,
     zoom,
     levelZoom: reader.getLevelZoom(zoom),
+    style: layer.style,
   });
   const { classes } = layer.style;
   const subpathsByClass = classes.map((styleClass) =>

@@ -7,6 +7,8 @@ import {
 
 // Beyond this, one pixel of a basemap is as large as the screen.
 const MAX_OVERZOOM = 10;
+// Up to this, enlarging a level is better than four times as many tiles of the next.
+const MAX_PREFERRED_OVERZOOM = 0.25;
 
 function getIntersection(bounds, otherBounds) {
   return bounds.map((value, index) =>
@@ -18,7 +20,10 @@ function getIntersection(bounds, otherBounds) {
 function listLevelsFrom(reader, zoom) {
   const levels = reader.listImageLevels();
   return levels
-    .filter((level, index) => index === 0 || level.zoom <= Math.ceil(zoom))
+    .filter(
+      (level, index) =>
+        index === 0 || level.zoom <= Math.ceil(zoom - MAX_PREFERRED_OVERZOOM),
+    )
     .reverse();
 }
 
