@@ -12,7 +12,6 @@ import { HttpError } from "./http-error.js";
 import { OPENAPI_OPTIONS } from "./openapi-options.js";
 import { FIELD_ROUTES, OFFICE_ROUTES } from "./routes/route-groups.js";
 import { compileRouteSchema } from "./schemas/compile-schema.js";
-import { createPatternMatcher } from "./sync/create-pattern-matcher.js";
 import { createSyncService } from "./sync/create-sync-service.js";
 
 const IDLE_SOCKET_TIMEOUT_MS = 10 * 60_000;
@@ -41,10 +40,7 @@ export function createApp({
     frameworkErrors: handleError,
     ...serverOptions,
   });
-  const syncService = createSyncService({
-    repository,
-    testPattern: createPatternMatcher(),
-  });
+  const syncService = createSyncService(repository);
 
   app.setValidatorCompiler(compileRouteSchema);
   app.setErrorHandler(handleError);

@@ -16,6 +16,12 @@ const MATERIAL_FIELD = {
   required: true,
 };
 
+const BACKTRACKING_EXPRESSION = [
+  "~",
+  ["field", "code"],
+  ["literal", "^(a+)+$"],
+];
+
 const testContract = await createContractTest();
 
 testContract(
@@ -176,6 +182,54 @@ testContract(
     assert.match(
       (await pushFeature(createFeatureItem({ media }))).error.message,
       /limit is 10/,
+    );
+  },
+);
+
+function createConstrainedManifest(expression) {
+  return createManifest({
+    extraFields: [
+      {
+        name: "code",
+        type: "text",
+        constraints: [{ expression, message: "Use only a.", isHard: true }],
+      },
+    ],
+  });
+}
+
+testContract(
+  "a constraint with a regular expression rejects a mismatch",
+  async ({ pushFeature, publishPackage }) => {
+    await publishPackage(createConstrainedManifest(BACKTRACKING_EXPRESSION));
+    const { error } = await pushFeature(
+      createFeatureItem({ packageVersion: 2, attributes: { code: "b" } }),
+    );
+    assert.equal(error.message, "code: Use only a.");
+  },
+);
+
+testContract(
+  "a constraint with exponential backtracking cannot stall the server",
+  async ({ pushFeature, publishPackage }) => {
+    await publishPackage(createConstrainedManifest(BACKTRACKING_EXPRESSION));
+    const { status } = await pushFeature(
+      createFeatureItem({
+        packageVersion: 2,
+        attributes: { code: `${"a".repeat(60)}!` },
+      }),
+    );
+    assert.equal(status, 200);
+  },
+);
+
+testContract(
+  "a constraint that the server cannot evaluate fails no request",
+  async ({ pushFeature, publishPackage }) => {
+    await publishPackage(createConstrainedManifest(["newer_function", null]));
+    assert.equal(
+      (await pushFeature(createFeatureItem({ packageVersion: 2 }))).status,
+      200,
     );
   },
 );

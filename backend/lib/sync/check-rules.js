@@ -1,10 +1,14 @@
 import { ERROR_CODES } from "@fieldpeg/common/api/error-codes.js";
-import { validateAttributes } from "@fieldpeg/common/validation/validate-attributes.js";
+import {
+  getViolatedConstraintMessage,
+  validateAttributes,
+} from "@fieldpeg/common/validation/validate-attributes.js";
 import {
   getGeometryType,
   validateGeometry,
 } from "@fieldpeg/common/validation/validate-geometry.js";
 import { hasRole } from "../accounts/access-control.js";
+import { getTableRules } from "./get-table-rules.js";
 
 const NOTE_GEOMETRY_TYPES = {
   text: "Point",
@@ -12,8 +16,6 @@ const NOTE_GEOMETRY_TYPES = {
   line: "LineString",
   area: "Polygon",
 };
-
-const tablesByManifest = new WeakMap();
 
 /**
  * Applies the rules of the item's own package, before the project is locked.
@@ -24,9 +26,16 @@ const tablesByManifest = new WeakMap();
  * @param {object} options.user
  * @param {Map<number, object>} options.manifests
  * @param {(pattern: string, text: string) => boolean} options.testPattern
+ * @param {Function} options.runGuarded From `createTimeoutGuard`.
  * @returns {Partial<import("./parse-item.js").Mutation>}
  */
-export function checkRules({ mutation, user, manifests, testPattern }) {
+export function checkRules({
+  mutation,
+  user,
+  manifests,
+  testPattern,
+  runGuarded,
+}) {
   const { layerId, packageVersion, content } = mutation;
   if (layerId === null) return checkNote(content);
   if (packageVersion === null) {
@@ -42,7 +51,7 @@ export function checkRules({ mutation, user, manifests, testPattern }) {
   if (!manifest)
     return { fieldNames: new Set(Object.keys(content.attributes)) };
 
-  const table = getTables(manifest).get(layerId);
+  const table = getTableRules(manifest).get(layerId);
   if (!table)
     return {
       rejection: {
@@ -63,6 +72,7 @@ export function checkRules({ mutation, user, manifests, testPattern }) {
         keyLists: manifest.keyLists,
         content,
         testPattern,
+        runGuarded,
       }),
     )
     .reduce((fewest, other) => (other.length < fewest.length ? other : fewest));
@@ -73,48 +83,42 @@ function forbidItem(message) {
   return { rejection: { status: 403, code: ERROR_CODES.forbidden, message } };
 }
 
-/** Maps each record layer id to the map layers that accept its edits. */
-function getTables(manifest) {
-  if (!tablesByManifest.has(manifest)) {
-    const getRecordLayerId = (layer) => layer.recordLayerId ?? layer.id;
-    const tables = manifest.layers.map(getRecordLayerId).map((layerId) => {
-      const allLayers = manifest.layers.filter(
-        (layer) => getRecordLayerId(layer) === layerId,
-      );
-      const editableLayers = allLayers.filter((layer) => layer.editable);
-      const layers =
-        editableLayers.length > 0
-          ? editableLayers
-          : allLayers.filter((layer) => layer.isSynchronized);
-      const fieldNames = new Set(
-        layers.flatMap((layer) => layer.fields.map((field) => field.name)),
-      );
-      return [layerId, { layers, fieldNames }];
-    });
-    tablesByManifest.set(manifest, new Map(tables));
-  }
-  return tablesByManifest.get(manifest);
-}
-
 function listFeatureViolations({
   layer,
   keyLists,
   content: { attributes, geometry },
   testPattern,
+  runGuarded,
 }) {
-  const attributeViolations = validateAttributes({
+  const errors = validateAttributes({
     layer,
     keyLists,
     attributes,
     geometry,
     testPattern,
-  }).map(({ fieldName, message }) => {
+  });
+  for (const field of layer.guardedFields) {
+    const message = runGuarded(field, () =>
+      getViolatedConstraintMessage({
+        field,
+        attributes,
+        geometry,
+        isHard: true,
+      }),
+    );
+    if (message) errors.push({ fieldName: field.name, message });
+  }
+  const violations = errors.map(({ fieldName, message }) => {
     const { label } = layer.fields.find((field) => field.name === fieldName);
     return { fieldName, message: `${label ?? fieldName}: ${message}` };
   });
-  return attributeViolations.concat(
-    listGeometryViolations(layer.geometryType, geometry),
-  );
+  const geometryError = validateGeometry({
+    geometryType: layer.geometryType,
+    geometry,
+  });
+  if (geometryError)
+    violations.push({ fieldName: null, message: geometryError.message });
+  return violations;
 }
 
 function checkNote({ deleted, kind, geometry }) {
@@ -127,9 +131,4 @@ function checkNote({ deleted, kind, geometry }) {
           message: `A note of kind "${kind}" needs a ${expectedType} geometry`,
         };
   return error ? { rejection: { message: error.message } } : {};
-}
-
-function listGeometryViolations(geometryType, geometry) {
-  const error = validateGeometry({ geometryType, geometry });
-  return error ? [{ fieldName: null, message: error.message }] : [];
 }

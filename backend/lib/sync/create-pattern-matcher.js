@@ -1,9 +1,6 @@
-import vm from "node:vm";
 import { LRUCache } from "lru-cache";
 import { RE2JS } from "re2js";
 
-const BACKTRACKING_TIMEOUT_MS = 100;
-const SUSPENSION_MS = 60_000;
 const MAX_CACHED_PATTERN_COUNT = 1_000;
 // A RegExp without flags reads these differently from RE2.
 const ENGINE_DEPENDENT_SYNTAX = /\\[aApPQz]|\[:|\[\^?\]/;
@@ -13,38 +10,20 @@ const ENGINE_DEPENDENT_CHARACTERS = /[^\S \t\n\f]|[\ud800-\udfff]/;
 /**
  * Creates a `testPattern(pattern, text)` that cannot stall the server. RE2 runs in
  * linear time. What it cannot decide as a device would, such as a lookahead, runs
- * in RegExp under a timeout. After a timeout, that pattern is left to the devices
- * for a minute: a busy server must not reject a valid edit.
+ * in RegExp under a timeout.
  *
- * @param {{ timeoutMs?: number }} [options]
+ * @param {Function} runGuarded From `createTimeoutGuard`.
  */
-export function createPatternMatcher({
-  timeoutMs = BACKTRACKING_TIMEOUT_MS,
-} = {}) {
+export function createPatternMatcher(runGuarded) {
   const linearPatterns = new LRUCache({
     max: MAX_CACHED_PATTERN_COUNT,
     memoMethod: compileLinearPattern,
   });
-  const suspendedPatterns = new LRUCache({
-    max: MAX_CACHED_PATTERN_COUNT,
-    ttl: SUSPENSION_MS,
-  });
-  const context = vm.createContext();
-  const script = new vm.Script("new RegExp(pattern).test(text)");
-
   return function testPattern(pattern, text) {
     const linearPattern = linearPatterns.memo(pattern);
     if (linearPattern && !ENGINE_DEPENDENT_CHARACTERS.test(text))
       return linearPattern.test(text);
-    if (suspendedPatterns.has(pattern)) return true;
-    try {
-      return script.runInContext(Object.assign(context, { pattern, text }), {
-        timeout: timeoutMs,
-      });
-    } catch {
-      suspendedPatterns.set(pattern, true);
-      return true;
-    }
+    return runGuarded(pattern, () => new RegExp(pattern).test(text)) ?? true;
   };
 }
 

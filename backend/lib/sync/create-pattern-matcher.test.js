@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createPatternMatcher } from "./create-pattern-matcher.js";
+import { createTimeoutGuard } from "./create-timeout-guard.js";
 
 const PATTERNS = [
   "^MH-\\d+$",
@@ -31,7 +32,9 @@ const TEXTS = [
   "Aa",
 ];
 
-const testPattern = createPatternMatcher({ timeoutMs: 60_000 });
+const testPattern = createPatternMatcher(
+  createTimeoutGuard({ timeoutMs: 60_000 }),
+);
 
 test("the server and a device's RegExp agree", () => {
   for (const pattern of PATTERNS) {
@@ -51,7 +54,10 @@ test("a pattern with exponential backtracking is decided", () => {
 
 test("exponential backtracking behind a lookahead is left to the device", () => {
   assert.equal(
-    createPatternMatcher()("^(?=a)(a+)+$", `${"a".repeat(10_000)}!`),
+    createPatternMatcher(createTimeoutGuard())(
+      "^(?=a)(a+)+$",
+      `${"a".repeat(10_000)}!`,
+    ),
     true,
   );
 });

@@ -9,7 +9,7 @@ const MAX_PAGE_RECORD_COUNT = 2;
 /** The real sync handler over memory. It checks invariants 2, 3, 5 and 8 on every push. */
 export function createSimulatedServer() {
   const repository = createMemoryRepository();
-  const service = createSyncService({ repository, testPattern: () => true });
+  const service = createSyncService(repository);
   const projectId = randomUUID();
   repository.createProject({ id: projectId });
   repository.addPackage({ projectId, manifest: createManifest(), sequence: 0 });

@@ -50,7 +50,7 @@ export async function runSchedule(steps) {
   const server = createSimulatedServer();
   let valueCount = 0;
   let clockMs = 0;
-  const createValue = () => `value ${(valueCount += 1)}`;
+  const createValue = () => `MH-${(valueCount += 1)}`;
   const office = await createSimulatedOffice({ server, createValue });
   try {
     const devices = [];
