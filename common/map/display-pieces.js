@@ -1,4 +1,4 @@
-import { getPathsBounds } from "./bounds.js";
+import { getBoundsSize, getPathsBounds } from "./bounds.js";
 import { clipPaths } from "./clip-paths.js";
 import { getWorldSizeDp } from "./mercator.js";
 import { encodePathCommands } from "./path-commands.js";
@@ -25,6 +25,7 @@ export const MAX_LEVEL_ZOOM = 22;
 
 const GRID_UNITS_PER_DP = 4;
 const MAX_PIECE_VERTEX_COUNT = 256;
+const MAX_SPLIT_GROWTH = 1.25;
 const MIN_SIMPLIFIED_VERTEX_COUNT = 8;
 
 /** Returns the side of the world in grid units, for the level of detail `levelZoom`. */
@@ -93,32 +94,36 @@ function countVertices(paths) {
   return paths.reduce((count, path) => count + path.length, 0);
 }
 
-function splitInterior(rings) {
-  if (rings.length === 0) return [];
+/** Cuts a polygon across its longer side. */
+function halveRings(rings) {
   const bounds = getPathsBounds(rings);
   const axis = bounds[2] - bounds[0] > bounds[3] - bounds[1] ? 0 : 1;
   const middle = Math.floor((bounds[axis] + bounds[axis + 2]) / 2);
-  if (
-    countVertices(rings) <= MAX_PIECE_VERTEX_COUNT ||
-    middle === bounds[axis]
-  ) {
-    return [
-      createShape({ paths: rings, kind: PIECE_KINDS.interior, isClosed: true }),
-    ];
-  }
-  return [axis, axis + 2].flatMap((edgeIndex) => {
+  return [axis, axis + 2].map((edgeIndex) => {
     const halfBounds = bounds.map((edge, index) =>
       index === edgeIndex ? middle : edge,
     );
-    const halfRings = clipPaths({
-      paths: rings,
-      bounds: halfBounds,
-      isClosed: true,
-    });
-    return splitInterior(
-      halfRings.map((ring) => ring.map((point) => point.map(Math.round))),
+    return clipPaths({ paths: rings, bounds: halfBounds, isClosed: true }).map(
+      (ring) => ring.map((point) => point.map(Math.round)),
     );
   });
+}
+
+function splitInterior(rings) {
+  if (rings.length === 0) return [];
+  const vertexCount = countVertices(rings);
+  if (
+    vertexCount > MAX_PIECE_VERTEX_COUNT &&
+    getBoundsSize(getPathsBounds(rings)) > 1
+  ) {
+    const halves = halveRings(rings);
+    // A cut adds a vertex wherever it crosses a ring, so cutting a spiral would never end.
+    if (countVertices(halves.flat()) < vertexCount * MAX_SPLIT_GROWTH)
+      return halves.flatMap(splitInterior);
+  }
+  return [
+    createShape({ paths: rings, kind: PIECE_KINDS.interior, isClosed: true }),
+  ];
 }
 
 function createPolygonShapes(rings) {

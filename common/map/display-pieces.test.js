@@ -164,6 +164,13 @@ test("simplifies 5,000 vertices to one small piece for a low zoom", () => {
   );
 });
 
+test("stops cutting a ring that circles its center 200 times", () => {
+  const ring = Array(200).fill(createCircle(20).coordinates[0]).flat();
+  assert.ok(
+    createPieces({ type: "Polygon", coordinates: [ring] }).length < 100,
+  );
+});
+
 test("keeps a mark for a polygon smaller than a grid unit", () => {
   const geometry = {
     type: "Polygon",

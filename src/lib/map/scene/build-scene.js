@@ -76,11 +76,16 @@ function getPiecesPerPath({ contents, labels }) {
     freeCount -= tiles.length;
     if (pieces.length === 0) continue;
     const { classes } = layerSource.layer.style;
-    const symbolCount = Math.max(
-      ...classes.map(({ symbols }) => symbols.length),
-    );
-    freeCount -= 1 + Math.min(classes.length, pieces.length) * symbolCount;
-    drawCount += pieces.length * symbolCount;
+    const pieceCounts = [];
+    for (const { classIndex } of pieces)
+      pieceCounts[classIndex] = (pieceCounts[classIndex] ?? 0) + 1;
+    // The layer's group, and the partly filled last path of each symbol, are elements too.
+    freeCount -= 1;
+    pieceCounts.forEach((pieceCount, classIndex) => {
+      const symbolCount = classes[classIndex].symbols.length;
+      freeCount -= symbolCount;
+      drawCount += pieceCount * symbolCount;
+    });
   }
   return Math.max(
     MIN_PIECES_PER_PATH,

@@ -64,7 +64,12 @@ export function collectLayerPieces(
     .findRecords(bounds)
     .flatMap((record) => getRecordPieces({ record, layer, levelZoom }))
     .filter((piece) => intersectsBounds(piece.bounds, gridBounds));
-  return pieces.concat(recordPieces);
+  const isClassVisible = (layer.style?.classes ?? []).map((styleClass) =>
+    isInScaleRange(styleClass, frame.scale),
+  );
+  return pieces
+    .concat(recordPieces)
+    .filter((piece) => isClassVisible[piece.classIndex]);
 }
 
 function splitIntoBatches(items, batchSize) {
@@ -98,12 +103,10 @@ export function buildLayerPaths(
     style: layer.style,
   });
   const { classes } = layer.style;
-  const subpathsByClass = classes.map((styleClass) =>
-    isInScaleRange(styleClass, frame.scale) ? KINDS.map(() => []) : null,
-  );
+  const subpathsByClass = classes.map(() => KINDS.map(() => []));
   for (let index = 0; index < pieces.length; index++) {
     const piece = pieces[index];
-    subpathsByClass[piece.classIndex]?.[piece.kind].push(getPathData(piece));
+    subpathsByClass[piece.classIndex][piece.kind].push(getPathData(piece));
   }
 
   const isDense =
@@ -131,7 +134,7 @@ export function buildLayerPaths(
 
   for (const classIndex of reader.getClassOrder()) {
     for (const symbol of classes[classIndex].symbols) {
-      subpathsByClass[classIndex]?.forEach((subpaths, kind) => {
+      subpathsByClass[classIndex].forEach((subpaths, kind) => {
         if (subpaths.length > 0) addPaths({ symbol, kind, subpaths });
       });
     }

@@ -17,6 +17,13 @@ const MAX_LABEL_COUNT = 36;
 // Candidates beyond these, for each layer, would hardly ever be among the labels drawn.
 const MAX_CANDIDATE_COUNT = 3 * MAX_LABEL_COUNT;
 
+/** A point's label sits just above its own marker. */
+function getClearanceDp({ geometryType, style }, classIndexes) {
+  if (geometryType !== "point") return 0;
+  const classes = classIndexes.map((index) => style.classes[index]);
+  return getSymbolMarginDp({ geometryType, style: { classes } });
+}
+
 function listRecordAnchors({ layer, records }, bounds) {
   return records
     .findRecords(bounds)
@@ -61,14 +68,12 @@ function listCandidates(source, frame) {
     anchors = anchors.concat(levelAnchors);
   }
 
-  const clearanceDp =
-    layer.geometryType === "point" ? getSymbolMarginDp(layer) : 0;
-  return anchors.map(({ text, point, angle }, rank) => ({
+  return anchors.map(({ text, point, angle, classIndexes }, rank) => ({
     text,
     style: layer.label,
     point,
     lineAngle: layer.geometryType === "line" ? angle : null,
-    clearanceDp,
+    clearanceDp: getClearanceDp(layer, classIndexes),
     rank,
   }));
 }
