@@ -181,6 +181,17 @@ export const RESTORE_CASES = {
     );
   },
 
+  async "the office sends a lost edit of the backup's very last revision again"({
+    office,
+    restoreBackup,
+  }) {
+    office.execute("UPDATE pipes SET diameter = 400 WHERE name = 'P-6'");
+    await office.runCommand("publish");
+    await restoreBackup();
+    await office.runCommand("publish");
+    assert.equal((await office.getRecord("P-6")).attributes.diameter, 400);
+  },
+
   async "the office recreates an imported feature and its photo"({
     office,
     device,

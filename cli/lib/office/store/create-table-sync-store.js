@@ -95,6 +95,7 @@ export function createTableSyncStore(tables) {
   function* listHeldRevisions(selectedTables = tables) {
     for (const table of selectedTables) {
       if (table.link.checkpoint) yield table.link.checkpoint;
+      yield* table.link.pastCheckpoints;
       for (const { base, incoming } of table.entries.iterateAll()) {
         for (const record of [base, incoming]) {
           if (record?.revisionId)

@@ -2,6 +2,7 @@ import path from "node:path";
 import { CommandError } from "../../command-error.js";
 
 const SYNC_FORMAT_VERSION = 1;
+const MAX_PAST_CHECKPOINT_COUNT = 100;
 
 const SYNC_SCHEMA = `
   CREATE TABLE IF NOT EXISTS fieldpeg_links (
@@ -12,6 +13,7 @@ const SYNC_SCHEMA = `
     layer_id TEXT NOT NULL,
     cursor INTEGER NOT NULL DEFAULT 0,
     checkpoint TEXT,
+    past_checkpoints TEXT NOT NULL DEFAULT '[]',
     common_sequence INTEGER NOT NULL DEFAULT 0,
     UNIQUE (server_id, project_id, layer_id)
   );
@@ -78,6 +80,7 @@ export function openLink({
     id: row.link_id,
     cursor: row.cursor,
     checkpoint: JSON.parse(row.checkpoint),
+    pastCheckpoints: rememberCheckpoint(database, row),
     commonSequence: row.common_sequence,
     save(changes) {
       Object.assign(link, changes);
@@ -90,4 +93,22 @@ export function openLink({
     },
   };
   return link;
+}
+
+// The checkpoints of earlier commands show how far a restored server's history reaches.
+function rememberCheckpoint(database, row) {
+  const pastCheckpoints = JSON.parse(row.past_checkpoints);
+  const checkpoint = JSON.parse(row.checkpoint);
+  if (
+    !checkpoint ||
+    checkpoint.revisionId === pastCheckpoints.at(-1)?.revisionId
+  )
+    return pastCheckpoints;
+  const updated = [...pastCheckpoints, checkpoint].slice(
+    -MAX_PAST_CHECKPOINT_COUNT,
+  );
+  database
+    .prepare("UPDATE fieldpeg_links SET past_checkpoints = ? WHERE link_id = ?")
+    .run(JSON.stringify(updated), row.link_id);
+  return updated;
 }
