@@ -11,7 +11,10 @@ import { handleError } from "./handle-error.js";
 import { HttpError } from "./http-error.js";
 import { OPENAPI_OPTIONS } from "./openapi-options.js";
 import { FIELD_ROUTES, OFFICE_ROUTES } from "./routes/route-groups.js";
-import { compileRouteSchema } from "./schemas/compile-schema.js";
+import {
+  compileRouteSchema,
+  formatSchemaError,
+} from "./schemas/compile-schema.js";
 import { createSyncService } from "./sync/create-sync-service.js";
 
 const IDLE_SOCKET_TIMEOUT_MS = 10 * 60_000;
@@ -38,6 +41,8 @@ export function createApp({
   const app = Fastify({
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     frameworkErrors: handleError,
+    schemaErrorFormatter: (errors, valueName) =>
+      new Error(formatSchemaError(errors, valueName)),
     ...serverOptions,
   });
   const syncService = createSyncService(repository);

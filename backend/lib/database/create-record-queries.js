@@ -133,8 +133,6 @@ function createRevisionLog(
 
   return {
     head: { sequence: headSequence, revisionId: headRevisionId },
-    listMissingRevisionIds: (revisions) =>
-      listMissingRevisionIds(transaction, projectId, revisions),
     listRecords: (recordIds) =>
       selectByIds(
         recordIds,

@@ -109,10 +109,7 @@ export function addPublishingRoutes(
           `metadata/sha256 is ${sha256}, and file has SHA-256 ${blob.sha256}`,
         );
       }
-      await syncService.verifyCheckpoint({
-        project,
-        checkpoint: manifest.checkpoint,
-      });
+      await syncService.verifyCheckpoints(project, [manifest.checkpoint]);
 
       const { version, isStale } = await repository.addPackage({
         ...blob,

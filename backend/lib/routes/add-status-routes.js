@@ -62,7 +62,7 @@ export function addStatusRoutes(app, { repository, syncService }) {
       },
     },
     async ({ project, body: { checkpoint, cursors } }) => {
-      await syncService.verifyCheckpoint({ project, checkpoint });
+      await syncService.verifyCheckpoints(project, [checkpoint]);
       for (const cursor of cursors) {
         const sequence = Math.min(cursor.sequence, checkpoint.sequence);
         await repository.saveImportCursor({

@@ -115,9 +115,7 @@ export function addSyncRoutes(app, { repository, syncService }) {
         projectId,
       });
       const author = await getAuthor(user, body.authorId);
-      const checkpoints = [body.checkpoint, body.packageCheckpoint].filter(
-        Boolean,
-      );
+      const checkpoints = [body.checkpoint, body.packageCheckpoint];
       const response = await syncService.pushItems({
         project,
         user,

@@ -19,9 +19,13 @@ export function allowNull(schema) {
 }
 
 export const BOOLEAN = { type: "boolean" };
-export const TEXT = { type: "string", format: "unicode-without-nul" };
+export const TEXT = {
+  type: "string",
+  format: "unicode-without-nul",
+  title: "Unicode text without NUL",
+};
 export const NAME = { ...TEXT, minLength: 1, maxLength: 200 };
-export const UUID = { type: "string", format: "uuid" };
+export const UUID = { type: "string", format: "uuid", title: "a UUID" };
 export const SHA256 = { type: "string", pattern: "^[0-9a-f]{64}$" };
 export const COUNT = {
   type: "integer",
@@ -32,6 +36,8 @@ export const VERSION = { type: "integer", minimum: 0, maximum: 1_000_000_000 };
 
 export const USERNAME = {
   type: "string",
+  title:
+    "up to 100 letters, digits and . _ @ + -, starting with a letter or digit",
   pattern: "^[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}._@+-]{0,99}$",
 };
 export const PASSWORD = { type: "string", minLength: 8, maxLength: 1024 };

@@ -5,6 +5,7 @@ const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const AJV_OPTIONS = {
   allowUnionTypes: true,
   useDefaults: true,
+  verbose: true,
   removeAdditional: true,
   formats: {
     uuid: UUID_PATTERN,
@@ -33,7 +34,15 @@ export function compileRouteSchema({ schema, httpPart }) {
 export function compileSchema(schema, valueName) {
   const validate = bodyAjv.compile(schema);
   return (value) =>
-    validate(value)
-      ? null
-      : bodyAjv.errorsText(validate.errors.slice(0, 1), { dataVar: valueName });
+    validate(value) ? null : formatSchemaError(validate.errors, valueName);
+}
+
+/** Describes the first of Ajv's errors. A schema's `title` stands for its pattern or format. */
+export function formatSchemaError(
+  [{ instancePath, keyword, message, parentSchema }],
+  valueName,
+) {
+  const hasTitle =
+    ["pattern", "format"].includes(keyword) && parentSchema.title;
+  return `${valueName}${instancePath} ${hasTitle ? `must be ${parentSchema.title}` : message}`;
 }

@@ -66,21 +66,26 @@ export function createSyncService(repository) {
       features,
       notes,
     });
-    return repository.runSyncTransaction(project.id, async (log) => {
-      if (checkpoints.length > 0)
-        rejectMissingCheckpoints(await log.listMissingRevisionIds(checkpoints));
-      return applyMutations({ log, mutations, author, deviceId });
-    });
+    // Revisions are never removed, so this needs no lock.
+    await verifyCheckpoints(project, checkpoints);
+    return repository.runSyncTransaction(project.id, (log) =>
+      applyMutations({ log, mutations, author, deviceId }),
+    );
   }
 
-  /** Throws a 412 unless `checkpoint` is null or in the project's history. */
-  async function verifyCheckpoint({ project, checkpoint }) {
-    if (!checkpoint) return;
-    rejectMissingCheckpoints(
-      await repository.listMissingRevisionIds({
-        projectId: project.id,
-        revisions: [checkpoint],
-      }),
+  /** Throws a 412 unless each of `checkpoints` is absent or in the project's history. */
+  async function verifyCheckpoints(project, checkpoints) {
+    const revisions = checkpoints.filter(Boolean);
+    if (revisions.length === 0) return;
+    const [missingId] = await repository.listMissingRevisionIds({
+      projectId: project.id,
+      revisions,
+    });
+    if (!missingId) return;
+    throw new HttpError(
+      412,
+      ERROR_CODES.unknownCheckpoint,
+      `Checkpoint revision ${missingId} is unknown: the server was restored from a backup`,
     );
   }
 
@@ -98,7 +103,7 @@ export function createSyncService(repository) {
   /** Handles GET /projects/{id}/changes. */
   async function listChanges({ project, scope, cursor, limit, checkpoint }) {
     const projectId = project.id;
-    await verifyCheckpoint({ project, checkpoint });
+    await verifyCheckpoints(project, [checkpoint]);
     const maxBytes = limit * PAGE_BYTES_PER_RECORD;
     const { head, records, hasMore } = await repository.listChanges({
       projectId,
@@ -123,14 +128,5 @@ export function createSyncService(repository) {
     };
   }
 
-  return { pushItems, listChanges, verifyCheckpoint };
-}
-
-function rejectMissingCheckpoints(missingRevisionIds) {
-  if (missingRevisionIds.length === 0) return;
-  throw new HttpError(
-    412,
-    ERROR_CODES.unknownCheckpoint,
-    `Checkpoint revision ${missingRevisionIds[0]} is unknown: the server was restored from a backup`,
-  );
+  return { pushItems, listChanges, verifyCheckpoints };
 }
