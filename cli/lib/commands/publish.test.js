@@ -4,6 +4,7 @@ import {
   existsSync,
   mkdirSync,
   readFileSync,
+  rmSync,
   writeFileSync,
 } from "node:fs";
 import { after, test } from "node:test";
@@ -271,4 +272,31 @@ test("an unknown user in --assign stops the publish at once", async (t) => {
     /User "nobody" does not exist/,
   );
   assert.deepEqual(await office.editor.apiClient.listProjects(), []);
+});
+
+async function replaceSourceFile(office) {
+  rmSync(office.getPath("sewers.gpkg"));
+  await writeSewerFile({ filePath: office.getPath("sewers.gpkg") });
+}
+
+test("a file replaced by a new export stops a publish", async (t) => {
+  const { office } = await createPublishedOffice(t, backend);
+  await replaceSourceFile(office);
+  assert.match(
+    (await office.tryCommand("publish")).stderr,
+    /deletes 6 .* fieldpeg_id column may have been lost/,
+  );
+  assert.equal(await office.getHeadSequence(), 6);
+});
+
+test("a confirmed replacement keeps only the new rows and unimported field work", async (t) => {
+  const { office, device } = await createPublishedOffice(t, backend);
+  await device.setAttributes("P-1", { name: "renamed in the field" });
+  await device.sync();
+  await replaceSourceFile(office);
+  await office.runCommand("publish", "--yes");
+  await office.runCommand("import");
+  assert.deepEqual(office.query("SELECT name FROM pipes WHERE fid > 6"), [
+    { name: "renamed in the field" },
+  ]);
 });

@@ -47,6 +47,28 @@ export function assignFeatureIds(table, projectTables) {
 }
 
 /**
+ * Handles a table without ids whose layer already has records, as after replacing the
+ * file with a new export. The records that the office once imported become bases without
+ * a row, so that the new rows replace them. Unimported field work stays importable.
+ *
+ * @param {object} table
+ * @param {{ layerId: string, sequence: number, pendingIds: string[] }[]} importCursors
+ * @returns {boolean} Whether ids were lost.
+ */
+export function adoptOrphanedRecords(table, importCursors) {
+  if (table.hasIdColumn) return false;
+  const cursor = importCursors.find(({ layerId }) => layerId === table.layerId);
+  const pendingIds = new Set(cursor?.pendingIds);
+  for (const entry of table.entries.iterateIncoming()) {
+    const wasImported =
+      entry.incoming.sequence <= cursor?.sequence && !pendingIds.has(entry.id);
+    if (wasImported)
+      table.entries.save({ ...entry, base: entry.incoming, incoming: null });
+  }
+  return table.entries.findNewestRecord() !== null;
+}
+
+/**
  * Returns `findRow(id)`, which gives a `SourceRow` or null by one index probe. If a
  * copy or a split has duplicated the id, it gives the other rows new ids.
  */

@@ -21,6 +21,8 @@ import { openSynchronizedTables } from "../store/open-synchronized-tables.js";
 import { publishPackage } from "./publish-package.js";
 import { planOfficeEdits, pushOfficeEdits } from "./push-office-edits.js";
 
+const MAX_PENDING_ID_COUNT = 200;
+
 /**
  * Runs `fieldpeg publish`: creates the project, commits ids to the sources, pushes
  * the changed rows and uploads the package. Each step can be repeated.
@@ -133,6 +135,7 @@ async function previewPublish({
   const isPublished = (await server.listProjects()).some(
     ({ id }) => id === projectId,
   );
+  let importCursors = [];
   if (isPublished) {
     const session = await createOfficeSession({
       store: createTableSyncStore(tables),
@@ -140,11 +143,12 @@ async function previewPublish({
       projectId,
       output,
     });
-    await session.pullChanges({ scope: "features" });
+    importCursors = (await session.pullChanges({ scope: "features" })).imports;
   }
   const summaries = await planOfficeEdits({
     files,
     tables,
+    importCursors,
     isConfirmed: true,
     context,
   });
@@ -190,10 +194,14 @@ async function runPublish({
     context,
   });
   printSummaries({ output, summaries, isDryRun: false });
+  // Every device downloads the pending ids. With a large backlog, the previous cursor says as much.
+  const cursors = listImportCursors({ tables, summaries }).filter(
+    ({ pendingIds }) => pendingIds.length <= MAX_PENDING_ID_COUNT,
+  );
   await server.acknowledgeImport({
     projectId,
     ...store.getClientState(),
-    cursors: listImportCursors({ tables, summaries }),
+    cursors,
   });
 
   const version = await publishPackage({

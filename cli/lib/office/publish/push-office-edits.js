@@ -1,6 +1,6 @@
 import { requireConfirmation } from "../../account/prompts.js";
 import { CommandError } from "../../command-error.js";
-import { assignFeatureIds } from "../feature-ids.js";
+import { adoptOrphanedRecords, assignFeatureIds } from "../feature-ids.js";
 import { uploadPhotos } from "../import/photo-files.js";
 import { planTablePush } from "./plan-table-push.js";
 
@@ -14,11 +14,25 @@ const MIN_BULK_REVISION_COUNT = 5;
  *
  * @returns {Promise<object[]>} `planTablePush`'s summary of each table.
  */
-export function planOfficeEdits({ files, tables, isConfirmed, context }) {
+export function planOfficeEdits({
+  files,
+  tables,
+  importCursors = [],
+  isConfirmed,
+  context,
+}) {
   return files.runTransactions(async () => {
+    const tablesWithLostIds = tables.filter((table) =>
+      adoptOrphanedRecords(table, importCursors),
+    );
     for (const table of tables) assignFeatureIds(table, tables);
     const summaries = tables.map(planTablePush);
-    const warnings = summaries.filter(isBulkChange).map(describeBulkChange);
+    const warnings = summaries
+      .filter(
+        (summary, index) =>
+          isBulkChange(summary) || tablesWithLostIds.includes(tables[index]),
+      )
+      .map(describeBulkChange);
     if (warnings.length > 0 && !isConfirmed)
       await requireConfirmation({
         stdin: context.stdin,
@@ -41,9 +55,11 @@ export async function pushOfficeEdits({
 }) {
   // Finishes an interrupted publish, so that its own revisions are not taken for field edits.
   await session.pushChanges();
-  await session.pullChanges({ scope: "features" });
+  const { imports: importCursors } = await session.pullChanges({
+    scope: "features",
+  });
 
-  const firstSummaries = await planOfficeEdits(options);
+  const firstSummaries = await planOfficeEdits({ ...options, importCursors });
   const mediaItems = firstSummaries.flatMap(({ lostMedia }) => lostMedia);
   await uploadPhotos({
     server,
