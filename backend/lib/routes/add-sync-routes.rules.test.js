@@ -233,3 +233,25 @@ testContract(
     );
   },
 );
+
+testContract(
+  "a field edit cannot change a read-only attribute",
+  async ({ pushFeature, pull, publishPackage }) => {
+    await publishPackage(
+      createManifest({ extraFields: [{ ...MATERIAL_FIELD, readOnly: true }] }),
+    );
+    const officeItem = createFeatureItem({
+      packageVersion: null,
+      attributes: { material: "clay" },
+    });
+    await pushFeature(officeItem);
+    await pushFeature(
+      createNextItem(officeItem, {
+        packageVersion: 2,
+        attributes: { material: "gold" },
+      }),
+    );
+    const [{ serverVersion, attributes }] = (await pull()).features;
+    assert.deepEqual([serverVersion, attributes.material], [2, "clay"]);
+  },
+);

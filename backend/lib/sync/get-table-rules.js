@@ -6,7 +6,7 @@ const rulesByManifest = new WeakMap();
 
 /**
  * Maps each record layer id of a manifest to the map layers that accept its edits,
- * and to their field names. Constraints that run a regular expression move from a
+ * and to their writable fields. Constraints that run a regular expression move from a
  * layer's `fields` to its `guardedFields`.
  *
  * @returns {Map<string, { layers: object[], fieldNames: Set<string> }>}
@@ -43,9 +43,15 @@ function createTableRules(manifest, layerId) {
       ),
     })),
     fieldNames: new Set(
-      layers.flatMap((layer) => layer.fields.map((field) => field.name)),
+      layers.flatMap((layer) =>
+        layer.fields.filter(isWrittenByDevices).map((field) => field.name),
+      ),
     ),
   };
+}
+
+function isWrittenByDevices(field) {
+  return isFieldEditable(field) || field.applyDefaultOnUpdate;
 }
 
 function selectConstraints(fields, kind) {

@@ -1,6 +1,6 @@
 /**
  * Returns the content to store for a mutation: its own, plus what the record
- * holds that the author could not see. Merging the result again changes nothing,
+ * holds that the author could not change. Merging the result again changes nothing,
  * which lets a replay be compared with its stored revision.
  *
  * @param {import("./parse-item.js").Mutation} mutation

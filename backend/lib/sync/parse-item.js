@@ -20,7 +20,7 @@ const VALIDATORS = {
  * @property {number | null} packageVersion Null for a note or an office edit.
  * @property {object} content What a revision stores.
  * @property {number} contentBytes
- * @property {Set<string> | null} fieldNames The attributes that the author's package knows.
+ * @property {Set<string> | null} fieldNames The attributes that the author's package lets them write.
  * @property {{ fieldName: string | null, message: string }[]} violations A null name is the geometry.
  */
 
