@@ -1,10 +1,13 @@
+import {
+  createEmptyBounds,
+  extendBounds,
+} from "@fieldpeg/common/map/bounds.js";
 import { getGeometryBbox } from "@fieldpeg/common/map/geometry-bbox.js";
 
 import { fitCamera, MAX_ZOOM, MIN_ZOOM } from "../lib/map/camera.js";
 import { openPersistedStore } from "./open-persisted-store.js";
 
 const CONTROLS_PADDING_DP = 136;
-const WORLD_BBOX = [-180, -70, 180, 70];
 const ASSUMED_VIEWPORT = { width: 360, height: 640 };
 
 /**
@@ -35,7 +38,7 @@ export async function openViewStore({ storage, key, manifest }) {
   });
 
   const fitProject = (viewport) =>
-    fitCamera({ bbox: manifest.bbox ?? WORLD_BBOX, viewport, paddingDp: 16 });
+    fitCamera({ bbox: getWorkAreaBbox(manifest), viewport, paddingDp: 16 });
   const provisionalCamera = fitProject(ASSUMED_VIEWPORT);
 
   function applyLayerVisibility(layerVisibility) {
@@ -118,4 +121,14 @@ export async function openViewStore({ storage, key, manifest }) {
     openPanel: (panel) => store.setState({ panel }),
     closePanel: () => store.setState({ panel: null }),
   };
+}
+
+// Background layers often reach far beyond the features that the crew works on.
+function getWorkAreaBbox({ bbox, layers }) {
+  const bboxes = layers
+    .filter((layer) => layer.editable && layer.bbox)
+    .map((layer) => layer.bbox);
+  return bboxes.length > 0
+    ? bboxes.reduce(extendBounds, createEmptyBounds())
+    : bbox;
 }

@@ -1,4 +1,5 @@
 import { getAttribute } from "@fieldpeg/common/validation/validate-attributes.js";
+import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { Banner } from "../../components/Banner.js";
@@ -10,9 +11,12 @@ import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { getEditPermissions } from "../../lib/editing/edit-permissions.js";
 import { formatFieldValue } from "../../lib/feature-text.js";
 
+const MAX_SHOWN_EMPTY_COUNT = 5;
+
 /** A feature's sync state, photos and labelled values. */
 export function FeatureDetail({ layer, feature }) {
   const { manifest, mapSource, mediaFiles } = useWorkspace();
+  const [showsEmptyFields, setShowsEmptyFields] = useState(false);
   const { notice } = getEditPermissions({ layer, feature });
   const getValue = (field) => getAttribute(feature.attributes, field.name);
 
@@ -30,6 +34,10 @@ export function FeatureDetail({ layer, feature }) {
       !field.hidden && !attachments.some(({ id }) => id === field.name),
   );
 
+  const filledFields = fields.filter((field) => getValue(field) !== null);
+  const emptyCount = fields.length - filledFields.length;
+  const isCollapsed = !showsEmptyFields && emptyCount > MAX_SHOWN_EMPTY_COUNT;
+
   return (
     <ScrollContent style={styles.content}>
       <ReceiptBadge record={feature} />
@@ -38,7 +46,7 @@ export function FeatureDetail({ layer, feature }) {
         photos={[...attachments, ...mediaFiles.listPhotos(feature.media ?? [])]}
       />
       <View>
-        {fields.map((field) => {
+        {(isCollapsed ? filledFields : fields).map((field) => {
           const text = formatFieldValue({
             field,
             value: getValue(field),
@@ -57,6 +65,12 @@ export function FeatureDetail({ layer, feature }) {
           );
         })}
       </View>
+      {isCollapsed && (
+        <Button
+          label={`Show ${emptyCount} empty fields`}
+          onPress={() => setShowsEmptyFields(true)}
+        />
+      )}
     </ScrollContent>
   );
 }
