@@ -63,6 +63,10 @@ async function writeAttachments({ attachments, entry }) {
   return { entry: entry.name, files: files.finish(), paths: paths.finish() };
 }
 
+function hasExtent(bbox) {
+  return bbox[0] <= bbox[2];
+}
+
 /** A basemap can cover far more than the work area, so it counts only without any features. */
 function getProjectBbox(results) {
   const vectorResults = results.filter(({ featureCount }) => featureCount > 0);
@@ -71,7 +75,7 @@ function getProjectBbox(results) {
       .map(({ bbox }) => bbox)
       .reduce(extendBounds, createEmptyBounds()),
   );
-  return bboxes.find((bbox) => bbox[0] <= bbox[2]) ?? WORLD_BBOX;
+  return bboxes.find(hasExtent) ?? WORLD_BBOX;
 }
 
 /**
@@ -157,6 +161,7 @@ export async function writePackage({
       layers: layers.map(({ readFeatures, readTiles, ...layer }, index) => ({
         ...layer,
         featureCount: results[index].featureCount,
+        bbox: hasExtent(results[index].bbox) ? results[index].bbox : null,
       })),
     };
     createEntry(TABLES_ENTRY_NAME).append(

@@ -50,6 +50,14 @@ test("counts the features of each layer", () => {
   );
 });
 
+test("gives each layer its bbox, or null without geometry", () => {
+  const [, , parcels, visits] = grid.reader.manifest.layers;
+  assert.deepEqual(
+    [parcels.bbox, visits.bbox],
+    [[8, 48, 8.0009, 48.0009], null],
+  );
+});
+
 test("takes the bbox from the features and not from the basemap", () => {
   assert.deepEqual(grid.reader.manifest.bbox, [
     ...getGridPosition(0, -1),
