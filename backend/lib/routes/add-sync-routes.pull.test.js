@@ -106,3 +106,7 @@ testContract(
     assert.deepEqual(revisionIds, [lostRevision.revisionId]);
   },
 );
+
+testContract("an infinite cursor gets 400", async ({ pull }) => {
+  await assert.rejects(pull({ cursor: -Infinity }), { status: 400 });
+});

@@ -17,7 +17,12 @@ const AJV_OPTIONS = {
 
 // Coercion would turn a body's `serverVersion: null` into 0.
 const bodyAjv = new Ajv(AJV_OPTIONS);
-const urlAjv = new Ajv({ ...AJV_OPTIONS, coerceTypes: true });
+// With strictNumbers, Ajv coerces "Infinity" and then applies no bounds to it.
+const urlAjv = new Ajv({
+  ...AJV_OPTIONS,
+  coerceTypes: true,
+  strictNumbers: false,
+});
 
 /** Fastify validator compiler. */
 export function compileRouteSchema({ schema, httpPart }) {
