@@ -112,12 +112,17 @@ export async function createTransformer({ crs, gridDirectories = [] }) {
       targetCrs: WGS84,
       logLines,
     });
-    projectBackward = createProjection({
-      gdal,
-      sourceCrs: WGS84,
-      targetCrs: crs,
-      logLines: null,
-    });
+    // PROJ takes a while to choose an operation, and only an import needs this one.
+    let backwardProjection;
+    projectBackward = (geometry, createPosition) => {
+      backwardProjection ??= createProjection({
+        gdal,
+        sourceCrs: WGS84,
+        targetCrs: crs,
+        logLines: null,
+      });
+      return backwardProjection(geometry, createPosition);
+    };
   }
 
   function createWgs84Position(longitude, latitude, sourcePosition) {
