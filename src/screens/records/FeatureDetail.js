@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { Banner } from "../../components/Banner.js";
+import { Button } from "../../components/Button.js";
 import { PhotoGrid } from "../../components/photos/PhotoGrid.js";
 import { ReceiptBadge } from "../../components/ReceiptBadge.js";
 import { ScrollContent } from "../../components/ScrollContent.js";
