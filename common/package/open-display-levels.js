@@ -17,27 +17,22 @@ export function openDisplayLevels({ descriptors, entry }) {
   const findLevel = (zoom) =>
     levels.find((level) => level.zoom >= zoom) ?? levels[levels.length - 1];
 
+  function* iterateDisplayBlocks({ zoom, bounds }) {
+    const level = findLevel(zoom);
+    const gridBounds = bounds.map((value) => value * getGridSize(level.zoom));
+    for (const { blockIndex } of level.table.findBlocks(bounds)) {
+      yield decodeDisplayBlock({
+        bytes: level.table.readBlock(blockIndex),
+        gridBounds,
+      });
+    }
+  }
+
   return {
     /** Returns the coarsest level of detail that is accurate at `zoom`. */
     getLevelZoom: (zoom) => findLevel(zoom).zoom,
 
-    /**
-     * Returns the display pieces around the world `bounds`, at the level of `getLevelZoom`. Reading
-     * stops after the block that brings their number to `limit`.
-     */
-    readDisplayPieces({ zoom, bounds, limit = Infinity }) {
-      const level = findLevel(zoom);
-      const gridBounds = bounds.map((value) => value * getGridSize(level.zoom));
-      const pieces = [];
-      for (const { blockIndex } of level.table.findBlocks(bounds)) {
-        decodeDisplayBlock({
-          bytes: level.table.readBlock(blockIndex),
-          gridBounds,
-          pieces,
-        });
-        if (pieces.length >= limit) break;
-      }
-      return pieces;
-    },
+    /** Yields, for each block, its pieces around the world `bounds` at the level for `zoom`. */
+    iterateDisplayBlocks,
   };
 }

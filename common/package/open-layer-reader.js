@@ -74,13 +74,20 @@ export function openLayerReader(options) {
   const images = openImageLevels(descriptor.images, entry);
   if (options.layer.kind === "raster") return guardMethods(images);
 
+  const display = openDisplayLevels({ descriptors: descriptor.display, entry });
   const words = openDictionary({ descriptor: descriptor.words, entry });
   const values = openDictionary({ descriptor: descriptor.values, entry });
   return guardMethods({
     ...images,
     ...openFeatureTable(options),
-    ...openDisplayLevels({ descriptors: descriptor.display, entry }),
+
     ...openLabelLevels(descriptor.labels, entry),
+
+    getLevelZoom: display.getLevelZoom,
+
+    /** Returns the display pieces around the world `bounds`, at the level for `zoom`. */
+    readDisplayPieces: (options) =>
+      [].concat(...display.iterateDisplayBlocks(options)),
 
     /** Returns every style class index, in drawing order. */
     getClassOrder: () => descriptor.classOrder,

@@ -37,8 +37,13 @@ const DENSE_NEIGHBORHOOD_COST = 8000;
 // A view shows a layer as images or as paths, never both, so images extend one screen around
 // each dense tile.
 const SURROUNDING_TILE_COUNT = 6;
-// Each thread holds all pieces of its tile, which at the lowest level is the whole layer.
+// Each thread holds the pieces of one tile, which can be several hundred thousand.
 const MAX_THREAD_COUNT = 4;
+// V8 collects a smaller heap sooner, and with it the native paths that it does not count.
+const THREAD_RESOURCE_LIMITS = {
+  maxOldGenerationSizeMb: 512,
+  maxYoungGenerationSizeMb: 12,
+};
 const TILES_PER_BATCH = 512;
 
 function listChildTiles({ zoom, x, y }) {
@@ -67,13 +72,17 @@ function listSurroundingTiles(denseTiles) {
 
 /** Lists the tiles to draw, by ascending zoom. Only a dense tile can have dense children. */
 function listOverviewTiles({ entry, layer, layerBounds, latitude, display }) {
-  const { readDisplayPieces } = openDisplayLevels({
+  const { iterateDisplayBlocks } = openDisplayLevels({
     descriptors: display.levels,
     entry,
   });
   function reachesCost({ zoom, bounds, cost }) {
-    const pieces = readDisplayPieces({ zoom, bounds, limit: cost });
-    return pieces.reduce((sum, piece) => sum + getPieceCost(piece), 0) >= cost;
+    let totalCost = 0;
+    for (const pieces of iterateDisplayBlocks({ zoom, bounds })) {
+      for (const piece of pieces) totalCost += getPieceCost(piece);
+      if (totalCost >= cost) return true;
+    }
+    return false;
   }
 
   function isDense(tile) {
@@ -175,6 +184,7 @@ export async function writeOverviews({
     name: "drawTile",
     minThreads: threadCount,
     maxThreads: threadCount,
+    resourceLimits: THREAD_RESOURCE_LIMITS,
     workerData: {
       fileDescriptor: entry.fileDescriptor,
       layer: { geometryType, style, opacity },
