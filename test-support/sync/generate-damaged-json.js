@@ -51,7 +51,8 @@ function listPaths(value) {
 
 function replaceMember(value, [key, ...remainingKeys], replacement) {
   if (key === undefined) return replacement;
-  if (!isContainer(value)) return value;
+  // An earlier replacement may have removed this member.
+  if (!isContainer(value) || !Object.keys(value).includes(key)) return value;
   return Object.assign(Array.isArray(value) ? [...value] : { ...value }, {
     [key]: replaceMember(value[key], remainingKeys, replacement),
   });
