@@ -45,7 +45,7 @@ export function createLocationStore({ location, system }) {
     let isRunning = true;
     let subscription = null;
 
-    function unsubscribe() {
+    function stopFixes() {
       subscription?.then((stopWatching) => stopWatching?.());
       subscription = null;
     }
@@ -58,7 +58,7 @@ export function createLocationStore({ location, system }) {
       if (!isRunning) return;
       store.setState({ access });
       if (!canReceiveFixes(access)) {
-        unsubscribe();
+        stopFixes();
         return;
       }
       subscription ??= watchFixes().catch(() => {
@@ -77,7 +77,7 @@ export function createLocationStore({ location, system }) {
       isRunning = false;
       checkRunningSensor = null;
       clearInterval(timer);
-      unsubscribe();
+      stopFixes();
     };
   }
 

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { Text } from "react-native";
 
 import { Banner } from "../../components/Banner.js";
-import { Button } from "../../components/Button.js";
 import { FieldFrame } from "../../components/FieldFrame.js";
 import { PasswordField } from "../../components/PasswordField.js";
 import { Screen } from "../../components/Screen.js";
@@ -10,12 +9,13 @@ import { ScrollContent } from "../../components/ScrollContent.js";
 import { typography } from "../../components/theme.js";
 import { useServerConfig } from "../../contexts/AppContext.js";
 import { useGoBack } from "../hooks/use-go-back.js";
+import { SignInActions } from "./SignInActions.js";
 import { useSignIn } from "./use-sign-in.js";
 
 /** Renews an expired sign-in for the same server and user. */
 export function SignInAgainScreen() {
   const { mode, baseUrl, username } = useServerConfig();
-  const { isBusy, failure, signIn } = useSignIn();
+  const { signIn, ...signInState } = useSignIn();
   const [password, setPassword] = useState("");
   const [error, setError] = useState(null);
   const goBack = useGoBack();
@@ -29,20 +29,12 @@ export function SignInAgainScreen() {
       goBack();
   }
 
-  const actions = (
-    <>
-      {failure && <Banner tone="danger" {...failure} />}
-      <Button
-        label="Sign in"
-        variant="primary"
-        isBusy={isBusy}
-        onPress={submitForm}
-      />
-    </>
-  );
-
   return (
-    <Screen title="Sign in again" onBack={goBack} actions={actions}>
+    <Screen
+      title="Sign in again"
+      onBack={goBack}
+      actions={<SignInActions {...signInState} onPress={submitForm} />}
+    >
       <ScrollContent>
         <Banner
           tone="info"

@@ -1,8 +1,6 @@
 import { useRef, useState } from "react";
 import { Image, StyleSheet, Text, View } from "react-native";
 
-import { Banner } from "../../components/Banner.js";
-import { Button } from "../../components/Button.js";
 import { FieldFrame } from "../../components/FieldFrame.js";
 import { PasswordField } from "../../components/PasswordField.js";
 import { Screen } from "../../components/Screen.js";
@@ -12,6 +10,7 @@ import { TextBox } from "../../components/TextBox.js";
 import { colors, typography } from "../../components/theme.js";
 import { useApp, useServerConfig } from "../../contexts/AppContext.js";
 import { parseServerUrl } from "../../lib/parse-server-url.js";
+import { SignInActions } from "./SignInActions.js";
 import { useSignIn } from "./use-sign-in.js";
 
 const PLAIN_INPUT_PROPS = {
@@ -26,7 +25,7 @@ export function SignInScreen() {
   const { cloudUrl } = useApp().services;
   const lastConfig = useServerConfig();
   const wasSelfHosted = lastConfig?.mode === "selfHosted";
-  const { isBusy, failure, signIn } = useSignIn();
+  const { signIn, ...signInState } = useSignIn();
   const [mode, setMode] = useState(
     cloudUrl && !wasSelfHosted ? "cloud" : "selfHosted",
   );
@@ -61,20 +60,8 @@ export function SignInScreen() {
     });
   }
 
-  const actions = (
-    <>
-      {failure && <Banner tone="danger" {...failure} />}
-      <Button
-        label="Sign in"
-        variant="primary"
-        isBusy={isBusy}
-        onPress={submitForm}
-      />
-    </>
-  );
-
   return (
-    <Screen actions={actions}>
+    <Screen actions={<SignInActions {...signInState} onPress={submitForm} />}>
       <ScrollContent style={styles.content}>
         <View style={styles.brand}>
           <Image
