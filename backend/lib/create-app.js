@@ -41,6 +41,9 @@ export function createApp({
   const app = Fastify({
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // The default refuses the whole body, so one sync item would fail its batch.
+    onProtoPoisoning: "remove",
+    onConstructorPoisoning: "remove",
     schemaErrorFormatter: (errors, valueName) =>
       new Error(formatSchemaError(errors, valueName)),
     ...serverOptions,

@@ -118,7 +118,6 @@ export function addSyncRoutes(app, { repository, syncService }) {
       const checkpoints = [body.checkpoint, body.packageCheckpoint];
       const response = await syncService.pushItems({
         project,
-        user,
         author,
         deviceId,
         checkpoints,

@@ -196,3 +196,30 @@ testContract(
     );
   },
 );
+
+testContract(
+  "an office edit submitted in a worker's name gets 403",
+  async ({ push, editor, worker }) => {
+    const response = await push({
+      account: editor,
+      authorId: worker.id,
+      features: [createFeatureItem({ packageVersion: null })],
+    });
+    assert.deepEqual(listStatuses(response), [403]);
+  },
+);
+
+testContract(
+  "invariant 8: a __proto__ member fails no other item",
+  async ({ worker, projectId }) => {
+    const features = [JSON.parse('{ "__proto__": {} }'), createFeatureItem()];
+    const response = await worker.apiClient.requestJson({
+      method: "POST",
+      url: "/sync",
+      headers: { "Content-Type": "application/json" },
+      data: JSON.stringify({ projectId, deviceId: "phone", features }),
+      isExpected: () => true,
+    });
+    assert.deepEqual(listStatuses(response), [422, 200]);
+  },
+);

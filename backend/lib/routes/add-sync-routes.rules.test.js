@@ -84,20 +84,21 @@ testContract("a worker's office edit gets 403", async ({ push }) => {
   assert.equal(results[0].status, 403);
 });
 
+async function editInvalidFeature(pushFeature, attributes) {
+  const officeItem = createFeatureItem({
+    packageVersion: null,
+    attributes: { condition: 999 },
+  });
+  await pushFeature(officeItem);
+  return pushFeature(
+    createNextItem(officeItem, { packageVersion: 1, attributes }),
+  );
+}
+
 testContract(
   "an invalid value from the office does not block an edit of another field",
   async ({ pushFeature }) => {
-    const officeItem = createFeatureItem({
-      packageVersion: null,
-      attributes: { condition: 999 },
-    });
-    await pushFeature(officeItem);
-    const result = await pushFeature(
-      createNextItem(officeItem, {
-        packageVersion: 1,
-        attributes: { depth: 3 },
-      }),
-    );
+    const result = await editInvalidFeature(pushFeature, { depth: 3 });
     assert.equal(result.serverVersion, 2);
   },
 );
@@ -105,17 +106,7 @@ testContract(
 testContract(
   "an invalid value cannot be replaced by another invalid value",
   async ({ pushFeature }) => {
-    const officeItem = createFeatureItem({
-      packageVersion: null,
-      attributes: { condition: 999 },
-    });
-    await pushFeature(officeItem);
-    const result = await pushFeature(
-      createNextItem(officeItem, {
-        packageVersion: 1,
-        attributes: { condition: 998 },
-      }),
-    );
+    const result = await editInvalidFeature(pushFeature, { condition: 998 });
     assert.equal(result.status, 422);
   },
 );

@@ -23,7 +23,7 @@ export function createSyncService(repository) {
   const testPattern = createPatternMatcher(runGuarded);
   const loadManifests = createManifestLoader(repository);
 
-  async function prepareMutations({ project, user, features, notes }) {
+  async function prepareMutations({ project, author, features, notes }) {
     const mutations = [
       ...features.map((item) => parseItem("feature", item)),
       ...notes.map((item) => parseItem("note", item)),
@@ -39,7 +39,7 @@ export function createSyncService(repository) {
     for (const mutation of parsedMutations) {
       Object.assign(
         mutation,
-        checkRules({ mutation, user, manifests, testPattern, runGuarded }),
+        checkRules({ mutation, author, manifests, testPattern, runGuarded }),
       );
       // A batch of slow patterns or large polygons must not block other requests.
       if (performance.now() > deadline) {
@@ -50,10 +50,9 @@ export function createSyncService(repository) {
     return mutations;
   }
 
-  /** Handles POST /sync. `user` is authorized; the revisions name `author`. */
+  /** Handles POST /sync. Items have the rights of `author`, also when an editor submits them. */
   async function pushItems({
     project,
-    user,
     author,
     deviceId,
     checkpoints,
@@ -62,7 +61,7 @@ export function createSyncService(repository) {
   }) {
     const mutations = await prepareMutations({
       project,
-      user,
+      author,
       features,
       notes,
     });

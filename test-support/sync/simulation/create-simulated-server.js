@@ -58,7 +58,6 @@ export function createSimulatedServer() {
     const invalidItem = createFeatureItem({ serverVersion: null });
     const response = await service.pushItems({
       project,
-      user,
       author: user,
       deviceId,
       checkpoints: checkpoint ? [checkpoint] : [],
