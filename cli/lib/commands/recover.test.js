@@ -67,3 +67,22 @@ test("a file for another server is refused", async (t) => {
     /another server/,
   );
 });
+
+test("a device that pulled its recovered edit keeps the colleague's photo in it", async (t) => {
+  const { office, device } = await createPublishedOffice(t, backend);
+  const otherDevice = await office.createDevice(office.colleague);
+  await otherDevice.editFeature(otherDevice.findFeature("P-1"), {
+    media: [otherDevice.createPhoto()],
+  });
+  await otherDevice.sync();
+  await office.runCommand("publish");
+  await device.installPackage();
+  await device.editFeature(device.findFeature("P-1"), {
+    media: [device.createPhoto()],
+  });
+  await recoverDevice({ office, device });
+  backend.setFault({ route: "POST /media", status: 500, count: 1 });
+  await device.sync();
+  await device.sync();
+  assert.equal(device.findFeature("P-1").media.length, 2);
+});

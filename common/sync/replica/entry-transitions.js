@@ -152,8 +152,10 @@ function acknowledgeMutation(
     ...revision,
     author,
   };
+  // A pulled copy of this revision also holds what the server merged into it.
+  const isPulled = entry.server?.revisionId === revisionId;
   const updated = {
-    ...receiveRecord(entry, record),
+    ...(isPulled ? entry : receiveRecord(entry, record)),
     acknowledged: { mutationId, ...revision },
   };
   if (entry.local.mutationId === mutationId) return clearEdit(updated);
