@@ -136,3 +136,31 @@ test("status counts unimported edits and conflicts, and lists the device", async
   await office.runCommand("import", "--keep", "field");
   assert.match(await office.runCommand("status"), /Nothing to import/);
 });
+
+test("a row that names a new parent row is imported in one run", async (t) => {
+  const prepare = (office) =>
+    office.execute(`
+      CREATE UNIQUE INDEX pipe_names ON pipes (name);
+      ALTER TABLE pipes ADD COLUMN outlet TEXT REFERENCES pipes (name)`);
+  const { office, device } = await createPublishedOffice(t, backend, {
+    prepare,
+  });
+  const { layerId, geometry } = device.findFeature("P-1");
+  await device.setAttributes("P-1", { outlet: "P-child" });
+  await device.addFeature({
+    layerId,
+    geometry,
+    attributes: { name: "P-child", outlet: "P-parent" },
+  });
+  await device.addFeature({
+    layerId,
+    geometry,
+    attributes: { name: "P-parent" },
+  });
+  await device.sync();
+  await office.runCommand("import");
+  assert.deepEqual(
+    [office.getPipe("P-1").outlet, office.getPipe("P-child").outlet],
+    ["P-child", "P-parent"],
+  );
+});

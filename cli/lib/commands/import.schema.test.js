@@ -203,6 +203,23 @@ test("a row that leaves the export filter is hidden on devices and stays in the 
   );
 });
 
+test("invariant 10: a field edit that leaves the export filter is excluded by the import", async (t) => {
+  const prepare = (office) =>
+    changePipeSettings(office, { exportFilter: "condition < 5" });
+  const { office, device } = await createPublishedOffice(t, backend, {
+    prepare,
+  });
+  await device.setAttributes("P-1", { condition: 9 });
+  await device.sync();
+  await office.runCommand("import");
+  const { excluded, sequence } = await office.getRecord("P-1");
+  await office.runCommand("publish");
+  assert.deepEqual(
+    [excluded, await office.getHeadSequence()],
+    [true, sequence],
+  );
+});
+
 test("a row that never matched the export filter never reaches the server", async (t) => {
   const prepare = (office) =>
     changePipeSettings(office, { exportFilter: "name <> 'P-1'" });

@@ -10,6 +10,8 @@ import { toSettingsPath } from "../settings/settings-file.js";
  * @property {string} path Relative to the project directory.
  * @property {string} tableName
  * @property {string | null} crs
+ * @property {Array | null} [exportFilter]
+ * @property {number[] | null} [exportArea]
  * @property {string[]} layerKeys Its layers' names under "layers" in fieldpeg.json.
  * @property {{ name: string, key: string, type: string, format?: string, unique?: boolean, attachmentDirectory?: string }[]} fields
  *   `name` is the column and `key` the attribute in records.
@@ -61,7 +63,9 @@ export function describeTables({ project, projectDirectory, knownTables }) {
       name: project.layers.find(({ id }) => id === layerId).name,
       path: toSettingsPath(projectDirectory, filePath),
       tableName,
-      crs: table.transformer?.crs ?? null,
+      crs: table.definition.crs,
+      exportFilter: table.definition.exportFilter,
+      exportArea: table.definition.exportArea,
       layerKeys: layerSources.map((source) => source.key),
       fields: assignAttributeKeys({
         fields,
@@ -82,7 +86,7 @@ export function describeTables({ project, projectDirectory, knownTables }) {
  * @param {{ name: string, key: string }[]} options.knownFields As last published.
  * @param {Record<string, string>} options.renames New column names by old name.
  */
-export function assignAttributeKeys({ fields, knownFields, renames }) {
+function assignAttributeKeys({ fields, knownFields, renames }) {
   const keysByName = new Map(knownFields.map(({ name, key }) => [name, key]));
   for (const [oldName, newName] of Object.entries(renames)) {
     if (!keysByName.has(oldName) || keysByName.has(newName)) continue;

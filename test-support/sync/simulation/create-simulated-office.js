@@ -3,7 +3,7 @@ import { ApiError } from "@fieldpeg/common/api/api-error.js";
 import { createGeoPackage } from "../../../cli/lib/geopackage/create-geopackage.js";
 import { createTable } from "../../../cli/lib/geopackage/create-table.js";
 import { encodeGeometry } from "../../../cli/lib/geopackage/encode-geometry.js";
-import { importTable } from "../../../cli/lib/office/import/import-table.js";
+import { importTables } from "../../../cli/lib/office/import/import-tables.js";
 import { pushOfficeEdits } from "../../../cli/lib/office/publish/push-office-edits.js";
 import { createOfficeSession } from "../../../cli/lib/office/store/create-office-session.js";
 import { createTableSyncStore } from "../../../cli/lib/office/store/create-table-sync-store.js";
@@ -90,7 +90,9 @@ export async function createSimulatedOffice({ server, createValue }) {
         if (keptSide === "office") rememberValues(incoming.attributes);
         if (keptSide === "field") forgetEdits(rowKey);
       }
-      await files.runTransactions(() => importTable({ table, keptSide }));
+      await files.runTransactions(() =>
+        importTables({ tables: [table], keptSide }),
+      );
     });
 
   function rememberValues(attributes) {

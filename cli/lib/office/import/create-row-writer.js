@@ -14,6 +14,7 @@ import { restoreSourceGeometry } from "./restore-source-geometry.js";
 /**
  * Writes field edits to the rows of one table. Each write returns the cells that
  * the schema refused, or throws SQLite's constraint error if it refused the row.
+ * With `allowsPartialWrite`, a violated constraint refuses single cells where it can.
  */
 export function createRowWriter(table) {
   const { database, geometryColumn } = table;
@@ -86,7 +87,7 @@ export function createRowWriter(table) {
   }
 
   return {
-    insertRow({ id, attributes, geometry }) {
+    insertRow({ id, attributes, geometry, allowsPartialWrite }) {
       const cells = [
         ...createAttributeCells(table, attributes),
         ...createGeometryCells({ geometry }),
@@ -97,8 +98,9 @@ export function createRowWriter(table) {
           !cell.reason && !(cell.isNotNull && cell.columnValue === null),
       );
       const refused = cells.filter((cell) => cell.reason);
-      if (!catchConstraintError(() => insertCells(id, writable)))
-        return refused;
+      const error = catchConstraintError(() => insertCells(id, writable));
+      if (!error) return refused;
+      if (!allowsPartialWrite) throw error;
       insertCells(
         id,
         writable.filter((cell) => !cell.isUnique),
@@ -113,14 +115,15 @@ export function createRowWriter(table) {
     },
 
     /** `base` is the server's record that holds the row's current geometry, if there is one. */
-    updateRow({ row, attributes, geometry, base }) {
+    updateRow({ row, attributes, geometry, base, allowsPartialWrite }) {
       const cells = createAttributeCells(table, attributes);
       if (geometry !== undefined)
         cells.push(...createGeometryCells({ geometry, row, base }));
       const writable = cells.filter((cell) => !cell.reason);
       const refused = cells.filter((cell) => cell.reason);
-      if (!catchConstraintError(() => updateCells(row.id, writable)))
-        return refused;
+      const error = catchConstraintError(() => updateCells(row.id, writable));
+      if (!error) return refused;
+      if (!allowsPartialWrite) throw error;
       return [...refused, ...updateCellsSingly(row.id, writable)];
     },
 

@@ -13,7 +13,7 @@ import { createOfficeSession } from "../store/create-office-session.js";
 import { createTableSyncStore } from "../store/create-table-sync-store.js";
 import { openGeoPackageFiles } from "../store/open-geopackage-files.js";
 import { openSynchronizedTables } from "../store/open-synchronized-tables.js";
-import { importTable } from "./import-table.js";
+import { importTables } from "./import-tables.js";
 import { listImportedMedia } from "./media-table.js";
 import { downloadPhotos } from "./photo-files.js";
 
@@ -83,9 +83,11 @@ export async function importProject({
       });
 
     const summaries = await files.runTransactions(async () => {
-      const featureSummaries = featureTables.map((table) =>
-        importTable({ table, keptSide, projectDirectory }),
-      );
+      const featureSummaries = importTables({
+        tables: featureTables,
+        keptSide,
+        projectDirectory,
+      });
       const warning = featureTables
         .flatMap((table, index) =>
           describeBulkDeletion(table, featureSummaries[index]),
@@ -100,6 +102,8 @@ export async function importProject({
       output.printResult("Dry run: nothing was changed.");
       return;
     }
+    // Sends `excluded` for the rows that a field edit moved across the export filter.
+    await session.pushChanges();
     await server.acknowledgeImport({
       projectId,
       ...store.getClientState(),

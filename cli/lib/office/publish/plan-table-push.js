@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { MAX_RECORD_BYTES } from "@fieldpeg/common/validation/limits.js";
 import { quoteIdentifier } from "../../geopackage/open-database.js";
 import { iterateRows } from "../../project/iterate-rows.js";
@@ -12,6 +11,7 @@ import {
 } from "../format-changes.js";
 import { createSnapshot, readSourceRow } from "../row-snapshots.js";
 import { createOfficeEntry } from "../store/create-entry-store.js";
+import { createInFlight } from "../store/create-in-flight.js";
 
 /**
  * Compares every row of `table` with its base, and stores an item to send for each
@@ -147,47 +147,35 @@ function createMutation({
   modifiedAt,
   summary,
 }) {
-  const item = {
-    mutationId: randomUUID(),
+  const record = {
+    ...content,
     id: entry.id,
     layerId: table.layerId,
-    serverVersion: content.serverVersion,
-    packageVersion: null,
-    deleted: content.deleted,
-    geometry: content.geometry,
-    attributes: content.attributes,
-    media: content.media,
     modifiedAt,
-    excluded: content.excluded || undefined,
-    isGeometryReadOnly: content.isGeometryReadOnly || undefined,
   };
-  const bytes = Buffer.byteLength(JSON.stringify(item));
-  if (bytes <= MAX_RECORD_BYTES || !row) {
-    return {
-      item,
-      bytes,
-      base,
-      snapshot: createSnapshot({
-        row,
-        base: base ?? content,
-        openDifferences: conflicts,
-      }),
-    };
-  }
+  const inFlight = createInFlight({
+    record,
+    base,
+    snapshot: createSnapshot({
+      row,
+      base: base ?? content,
+      openDifferences: conflicts,
+    }),
+  });
+  if (inFlight.bytes <= MAX_RECORD_BYTES || !row) return inFlight;
 
   if (row.isExported) summary.oversizedRows.push(row);
   // The package takes the feature from its row, so its outgrown record is only hidden.
   const latest = entry.incoming ?? entry.base;
   if (!latest || latest.excluded || latest.deleted) return null;
-  return {
-    item: {
-      ...item,
+  return createInFlight({
+    record: {
+      ...record,
       geometry: latest.geometry,
       attributes: latest.attributes,
       excluded: true,
     },
-    bytes: MAX_RECORD_BYTES,
     base: entry.incoming ? entry.base : undefined,
     snapshot: entry.snapshot,
-  };
+  });
 }

@@ -63,7 +63,7 @@ export async function openSynchronizedTables({
       layerId,
       name,
       fields,
-      readRow: createRowReader(table, { fields }),
+      readRow: createRowReader(table, { ...description, fields }),
       file,
       link,
       entries,

@@ -9,7 +9,7 @@ import {
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { test } from "node:test";
-import { importTable } from "../import/import-table.js";
+import { importTables } from "../import/import-tables.js";
 import { readPublication, STATE_FILE_NAME } from "../state-file.js";
 import { openGeoPackageFiles } from "./open-geopackage-files.js";
 import { openSynchronizedTables } from "./open-synchronized-tables.js";
@@ -45,7 +45,7 @@ function copyFixture(t) {
 
 test("the sync tables and state file of format version 1 open whole", async (t) => {
   const [table] = await copyFixture(t).openTables();
-  const { counts, conflicts } = importTable({ table });
+  const [{ counts, conflicts }] = importTables({ tables: [table] });
   assert.deepEqual(
     [table.link.cursor, counts, conflicts],
     [5, { added: 0, changed: 2, deleted: 0 }, []],
