@@ -207,3 +207,15 @@ test("an unknown user in --assign stops the publish at once", async (t) => {
   );
   assert.deepEqual(await office.editor.apiClient.listProjects(), []);
 });
+
+test("a record whose geometry does not fit its table is packaged without it", async (t) => {
+  const { office, device } = await createPublishedOffice(t, backend);
+  device.packageVersion = 99;
+  await device.editFeature(device.findFeature("P-1"), {
+    geometry: { type: "Point", coordinates: [8, 48] },
+  });
+  await device.sync();
+  await office.runCommand("publish");
+  await device.installPackage();
+  assert.equal(device.findFeature("P-1").geometry, null);
+});

@@ -1,6 +1,10 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import {
+  getLayerGeometryType,
+  listGeometryParts,
+} from "../../geopackage/geometry-types.js";
 import { buildPackage } from "../../project/build-package.js";
 import { conformAttributes } from "../row-snapshots.js";
 import { renameLayerFields } from "./rename-layer-fields.js";
@@ -28,10 +32,13 @@ export async function publishPackage({
   const layers = project.layers.map((layer) =>
     renameLayerFields(layer, findTable(layer.recordLayerId)?.fields ?? []),
   );
-  function readRecords({ recordLayerId }) {
+  function readRecords({ recordLayerId, geometryTypes }) {
     const table = findTable(recordLayerId);
     return table
-      ? iterateFeatures(table, summaries[tables.indexOf(table)].oversizedRows)
+      ? iterateFeatures(
+          { ...table, geometryTypes },
+          summaries[tables.indexOf(table)].oversizedRows,
+        )
       : null;
   }
 
@@ -99,9 +106,21 @@ function* iterateFeatures(table, oversizedRows) {
 }
 
 function createFeature(table, record) {
-  const { id, geometry, serverVersion, isGeometryReadOnly } = record;
+  const { id, serverVersion, isGeometryReadOnly } = record;
+  const geometry = isDrawable(table, record.geometry) ? record.geometry : null;
   const attributes = {};
   for (const { key } of table.fields)
     attributes[key] = record.attributes[key] ?? null;
   return { id, geometry, attributes, serverVersion, isGeometryReadOnly };
+}
+
+// An edit on an older or unknown package can have any geometry, and must not stop every later publish.
+function isDrawable({ geometryTypes }, geometry) {
+  const parts = geometry ? listGeometryParts(geometry) : [];
+  return (
+    parts.length > 0 &&
+    parts.every(({ type }) =>
+      geometryTypes.includes(getLayerGeometryType(type)),
+    )
+  );
 }
