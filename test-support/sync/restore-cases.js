@@ -207,6 +207,23 @@ export const RESTORE_CASES = {
     );
   },
 
+  async "the office recreates an imported note with its author and photo"({
+    office,
+    device,
+    restoreBackup,
+  }) {
+    await device.addNote({ media: [device.createPhoto(Buffer.from("photo"))] });
+    await device.sync();
+    await office.runCommand("import");
+    await restoreBackup();
+    await office.runCommand("publish");
+    const [note] = (await office.pull()).notes;
+    assert.deepEqual(
+      [note.author, await readPhoto(office, note)],
+      [office.worker.username, "photo"],
+    );
+  },
+
   async "an import reverts no row and removes no note"({
     office,
     device,

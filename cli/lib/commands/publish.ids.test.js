@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { rmSync } from "node:fs";
+import { renameSync, rmSync } from "node:fs";
 import { after, test } from "node:test";
 import {
   createPublishedOffice,
@@ -99,4 +99,16 @@ test("a confirmed replacement keeps only the new rows and unimported field work"
   assert.deepEqual(office.query("SELECT name FROM pipes WHERE fid > 6"), [
     { name: "renamed in the field" },
   ]);
+});
+
+test("a renamed file stops a publish, which gives its published name", async (t) => {
+  const { office } = await createPublishedOffice(t, backend);
+  renameSync(office.getPath("sewers.gpkg"), office.getPath("sewers-2027.gpkg"));
+  office.changeSettings((settings) => {
+    settings.sources = [{ path: "sewers-2027.gpkg" }];
+  });
+  assert.match(
+    (await office.tryCommand("publish")).stderr,
+    /published as table "pipes" of sewers\.gpkg/,
+  );
 });

@@ -45,6 +45,11 @@ export function formatValue(value) {
     : text;
 }
 
+/** Describes a note on one line. */
+export function formatNote({ kind, text, author }) {
+  return `${kind} note ${formatValue(text)}, by ${author}`;
+}
+
 /** Describes a `Difference`. `sideNames` names "mine" and "server". */
 export function formatDifference({ kind, name, mine, server }, sideNames) {
   if (kind === "geometry")

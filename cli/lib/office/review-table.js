@@ -45,7 +45,7 @@ export function addReviewValue({
           : JSON.stringify(value),
       reason,
       author: record.author,
-      modifiedAt: record.modifiedAt,
+      modifiedAt: record.modifiedAt ?? null,
     });
 }
 

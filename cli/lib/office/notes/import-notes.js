@@ -1,5 +1,5 @@
 import { isSameContent } from "@fieldpeg/common/sync/merge-records.js";
-import { createChangeSummary, formatValue } from "../format-changes.js";
+import { createChangeSummary, formatNote } from "../format-changes.js";
 import { detachNoteRow, writeNoteRow } from "./note-tables.js";
 
 /**
@@ -19,8 +19,7 @@ export function importNotes({ name, database, entries }) {
     writeNoteRow({ database, note, previousNote });
     entries.save({ ...entry, base: note, incoming: null });
 
-    const describeNote = () =>
-      `${note.kind} note ${formatValue(note.text)}, by ${note.author}`;
+    const describeNote = () => formatNote(note);
     if (previousNote)
       summary.addChange(note.deleted ? "deleted" : "changed", describeNote);
     else if (!note.deleted) summary.addChange("added", describeNote);

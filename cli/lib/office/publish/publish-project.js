@@ -9,6 +9,7 @@ import { describeTables } from "../describe-tables.js";
 import { printSummaries } from "../format-changes.js";
 import { listImportCursors } from "../list-import-cursors.js";
 import { lockProject } from "../lock-project.js";
+import { resendLostNotes } from "../notes/resend-lost-notes.js";
 import {
   readPublication,
   STATE_FILE_NAME,
@@ -18,6 +19,7 @@ import { createOfficeSession } from "../store/create-office-session.js";
 import { createTableSyncStore } from "../store/create-table-sync-store.js";
 import { openGeoPackageFiles } from "../store/open-geopackage-files.js";
 import { openSynchronizedTables } from "../store/open-synchronized-tables.js";
+import { checkRenamedSources } from "./check-renamed-sources.js";
 import { publishPackage } from "./publish-package.js";
 import { planOfficeEdits, pushOfficeEdits } from "./push-office-edits.js";
 
@@ -59,6 +61,7 @@ export async function publishProject({
     project = await loadProject({ projectDirectory, environment, settings });
     if (project.publishBlockers.length > 0)
       throw new CommandError(project.publishBlockers.join(" "));
+    checkRenamedSources({ project, publication: known });
 
     const publication = {
       ...known,
@@ -127,11 +130,12 @@ async function previewPublish({
   context,
   server,
   project,
-  publication: { projectId },
+  publication,
   files,
   tables,
 }) {
   const { output } = context;
+  const { projectId } = publication;
   const isPublished = (await server.listProjects()).some(
     ({ id }) => id === projectId,
   );
@@ -152,6 +156,16 @@ async function previewPublish({
     isConfirmed: true,
     context,
   });
+  if (isPublished)
+    summaries.push(
+      await resendLostNotes({
+        context,
+        server,
+        publication,
+        files,
+        isDryRun: true,
+      }),
+    );
   printSummaries({ output, summaries, isDryRun: true });
   output.printResult(
     `Dry run: nothing was changed. Publishing would ${isPublished ? "upload a package if it differs for" : "create"} "${project.name}".`,
@@ -193,7 +207,18 @@ async function runPublish({
     isConfirmed,
     context,
   });
-  printSummaries({ output, summaries, isDryRun: false });
+  const noteSummary = await resendLostNotes({
+    context,
+    server,
+    publication,
+    files,
+    isDryRun: false,
+  });
+  printSummaries({
+    output,
+    summaries: [...summaries, noteSummary],
+    isDryRun: false,
+  });
   // Every device downloads the pending ids. With a large backlog, the previous cursor says as much.
   const cursors = listImportCursors({ tables, summaries }).filter(
     ({ pendingIds }) => pendingIds.length <= MAX_PENDING_ID_COUNT,

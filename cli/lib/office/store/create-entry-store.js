@@ -9,7 +9,7 @@ const PAGE_ROW_COUNT = 1_000;
  * @property {object | null} base The server's record that the row is in step with.
  * @property {import("../row-snapshots.js").RowSnapshot | null} snapshot The row at that moment.
  * @property {object | null} incoming A newer server record, not yet fully imported.
- * @property {{ item: object, bytes: number, snapshot: object | null, base?: object | null } | null} inFlight
+ * @property {{ item: object, bytes: number, snapshot: object | null, base?: object | null, authorId?: string } | null} inFlight
  *   The item to send, and what its acceptance makes of the entry. `base` is present
  *   if the item also carries unimported field edits.
  */
@@ -89,6 +89,12 @@ export function createEntryStore({ database, linkId }) {
       iterateEntries("fieldpeg_records_link", condition),
     iterateIncoming: () =>
       iterateEntries("fieldpeg_records_incoming", "incoming IS NOT NULL"),
+    /** The entries whose newest record a restore removed. */
+    iterateLost: () =>
+      iterateEntries(
+        "fieldpeg_records_link",
+        "coalesce(incoming, base) ->> 'isLost'",
+      ),
     iterateInFlight: () =>
       iterateEntries("fieldpeg_records_in_flight", "in_flight IS NOT NULL"),
     /** Returns the held record with the greatest sequence, or null. */

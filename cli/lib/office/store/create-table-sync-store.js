@@ -1,7 +1,9 @@
-import { setTimeout } from "node:timers/promises";
 import { listDifferences } from "@fieldpeg/common/sync/merge-records.js";
 import { NOTES_LAYER_ID } from "@fieldpeg/common/sync/notes-layer-id.js";
-import { splitIntoBatches } from "@fieldpeg/common/sync/split-into-batches.js";
+import {
+  groupItemsByType,
+  splitIntoBatches,
+} from "@fieldpeg/common/sync/split-into-batches.js";
 import { addReviewValue } from "../review-table.js";
 import { createOfficeEntry } from "./create-entry-store.js";
 import { OFFICE_BATCH_LIMITS } from "./create-office-session.js";
@@ -36,11 +38,11 @@ export function createTableSyncStore(tables) {
   }
 
   async function* iterateBatches() {
-    // Comparing rows blocks the event loop. This lets Node drop connections that the server closed meanwhile.
-    await setTimeout(1);
     for (const table of tables) {
       const limits = {
         ...OFFICE_BATCH_LIMITS,
+        // A request names one author, and each note keeps its own.
+        ...(getScope(table) === "notes" && { maxCount: 1 }),
         getBytes: (entry) => entry.inFlight.bytes,
       };
       for (const entries of splitIntoBatches(
@@ -49,8 +51,8 @@ export function createTableSyncStore(tables) {
       )) {
         currentBatch = { table, entries };
         yield {
-          features: entries.map((entry) => entry.inFlight.item),
-          notes: [],
+          ...groupItemsByType(entries.map((entry) => entry.inFlight.item)),
+          authorId: entries[0].inFlight.authorId,
         };
       }
     }

@@ -1,4 +1,5 @@
 import path from "node:path";
+import { setTimeout } from "node:timers/promises";
 import { CommandError } from "../../command-error.js";
 import { openDatabase } from "../../geopackage/open-database.js";
 
@@ -24,10 +25,14 @@ export function openGeoPackageFiles({ isDryRun }) {
   return {
     getFile,
     /** Runs `work` with every file in a transaction. Each commits alone, and an error rolls all back. */
-    runTransactions(work) {
+    async runTransactions(work) {
       const runNested = ([file, ...others]) =>
         file ? file.runTransaction(() => runNested(others)) : work();
-      return runNested([...filesByPath.values()]);
+      const result = await runNested([...filesByPath.values()]);
+      // `work` can block the event loop for minutes. This lets Node drop the
+      // connections that the server closed meanwhile, before a request reuses one.
+      await setTimeout(1);
+      return result;
     },
     close() {
       for (const { database } of filesByPath.values()) {
