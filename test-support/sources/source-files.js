@@ -19,6 +19,17 @@ export function createPoint(...coordinates) {
   return { type: "Point", coordinates };
 }
 
+/** Returns a FeatureCollection of one feature. */
+export function createGeoJson({
+  geometry = createPoint(8, 48),
+  properties = {},
+}) {
+  return {
+    type: "FeatureCollection",
+    features: [{ type: "Feature", geometry, properties }],
+  };
+}
+
 /** A table definition for `writeGeoPackage`. */
 export const TREES = {
   typeName: "POINT",

@@ -7,8 +7,9 @@ import { checkFeatureCount } from "./check-feature-count.js";
 import { listConversionInputs } from "./list-conversion-inputs.js";
 import { createSourceError, ENCODING_ADVICE } from "./source-error.js";
 
-/** GDAL's default, `fid`, would take over an attribute of that name. */
+// GDAL's defaults, `fid` and `geom`, would replace attributes of those names.
 const GENERATED_KEY_NAME = "fieldpeg_fid";
+const GENERATED_GEOMETRY_NAME = "fieldpeg_geom";
 /** Warnings about GeoPackage conformance and options, which lose no data. */
 const HARMLESS_WARNING_PATTERN =
   /not normally allowed by the GeoPackage|Registering non-standard|does not support open option|Several features with id|does not support layer name|measured/i;
@@ -40,7 +41,7 @@ function convertInput({ gdal, input, outputPath, filePath }) {
         "-lco",
         `FID=${GENERATED_KEY_NAME}`,
         "-lco",
-        "GEOMETRY_NAME=geom",
+        `GEOMETRY_NAME=${GENERATED_GEOMETRY_NAME}`,
       );
     translateVector(gdal, {
       source,
@@ -50,12 +51,42 @@ function convertInput({ gdal, input, outputPath, filePath }) {
   });
 }
 
+function listMessages(gdal, logLines, pattern) {
+  return logLines.flatMap(
+    (line) => pattern.exec(gdal.restoreHostPaths(line))?.[1] ?? [],
+  );
+}
+
+function findLoggedError(gdal, logLines) {
+  // PROJ logs errors while GDAL tries out notations of a valid CRS.
+  const [message] = listMessages(gdal, logLines, /^ERROR \d+: (?!PROJ)(.*)/);
+  return message && new GdalError(message);
+}
+
+/**
+ * Runs `operation`, and returns GDAL's warnings. Throws the first error in the
+ * log, since GDAL continues after an unreadable feature, and its last error is
+ * often only a consequence.
+ */
+function collectWarnings(gdal, operation) {
+  const logLines = [];
+  try {
+    gdal.captureLog(logLines, operation);
+  } catch (error) {
+    if (!(error instanceof GdalError)) throw error;
+    throw findLoggedError(gdal, logLines) ?? error;
+  }
+  const loggedError = findLoggedError(gdal, logLines);
+  if (loggedError) throw loggedError;
+  return listMessages(gdal, logLines, /^Warning \d+: (.*)/);
+}
+
 /** GDAL reads malformed WKT as a null geometry, without an error. */
 function checkWktRows({ input, outputPath, filePath }) {
   const database = openDatabase(outputPath, { readOnly: true });
   const emptyRows = database
     .prepare(
-      `SELECT ${GENERATED_KEY_NAME} AS fid FROM ${quoteIdentifier(input.layerName)} WHERE geom IS NULL`,
+      `SELECT ${GENERATED_KEY_NAME} AS fid FROM ${quoteIdentifier(input.layerName)} WHERE ${GENERATED_GEOMETRY_NAME} IS NULL`,
     )
     .all();
   database.close();
@@ -65,7 +96,7 @@ function checkWktRows({ input, outputPath, filePath }) {
   if (rowNumber)
     throw createSourceError(
       filePath,
-      `row ${rowNumber}: the geometry is not valid WKT.`,
+      `row ${rowNumber}: the geometry is not valid WKT. To read other columns, set "xField" and "yField", or "wktField", on its source in fieldpeg.json.`,
     );
 }
 
@@ -89,21 +120,9 @@ export async function convertToGeoPackage({ outputPath, ...options }) {
   gdal.call("CPLSetConfigOption", "OGR_SQLITE_SYNCHRONOUS", "OFF");
 
   for (const input of inputs) {
-    const logLines = [];
-    gdal.captureLog(logLines, () =>
+    const warnings = collectWarnings(gdal, () =>
       convertInput({ gdal, input, outputPath, filePath }),
-    );
-    const listMessages = (pattern) =>
-      logLines.flatMap(
-        (line) => pattern.exec(gdal.restoreHostPaths(line))?.[1] ?? [],
-      );
-    // GDAL continues after an unreadable feature, and only logs it. PROJ also
-    // logs errors while GDAL tries out notations of a valid CRS.
-    const [errorMessage] = listMessages(/^ERROR \d+: (?!PROJ)(.*)/);
-    if (errorMessage) throw new GdalError(errorMessage);
-    const warnings = listMessages(/^Warning \d+: (.*)/).filter(
-      (warning) => !HARMLESS_WARNING_PATTERN.test(warning),
-    );
+    ).filter((warning) => !HARMLESS_WARNING_PATTERN.test(warning));
     if (warnings.some((warning) => ENCODING_WARNING_PATTERN.test(warning))) {
       throw createSourceError(
         filePath,

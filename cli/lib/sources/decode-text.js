@@ -11,7 +11,9 @@ import { createSourceError, ENCODING_ADVICE } from "./source-error.js";
  */
 export function decodeText({ bytes, filePath, encoding = "UTF-8" }) {
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    // Without `stream`, Node 20 and 22 decode windows-1252 as Latin-1, which has no € or „.
+    return decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch (error) {
     if (error.code === "ERR_STRING_TOO_LONG")
       throw createSourceError(

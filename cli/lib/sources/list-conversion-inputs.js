@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { createNameAllocator } from "../create-name-allocator.js";
 import { WGS84 } from "../crs/create-transformer.js";
 import { normalizeCsv, WKT_COLUMN_NAME } from "./csv/normalize-csv.js";
 import { decodeText } from "./decode-text.js";
@@ -67,18 +68,22 @@ function listZipInputs({ gdal, filePath, encoding }) {
   const geodatabaseNames = new Set(
     siblingNames.flatMap((name) => /^(.*\.gdb)\//i.exec(name)?.[1] ?? []),
   );
+  const allocateLayerName = createNameAllocator(
+    (name, number) => `${name} (${number})`,
+  );
   const inputs = [
     ...siblingNames
       .filter((name) => /\.shp$/i.test(name))
-      .map((shapefileName) =>
-        createShapefileInput({
+      .map((shapefileName) => ({
+        ...createShapefileInput({
           gdalPath: `${archivePath}/${shapefileName}`,
           shapefileName,
           siblingNames,
           filePath,
           encoding,
         }),
-      ),
+        layerName: allocateLayerName(path.posix.parse(shapefileName).name),
+      })),
     ...[...geodatabaseNames].map((name) => ({
       gdalPath: `${archivePath}/${name}`,
       driver: "OpenFileGDB",

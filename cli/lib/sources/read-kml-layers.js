@@ -7,17 +7,24 @@ import { decodeText } from "./decode-text.js";
 import { parseXml } from "./parse-xml.js";
 import { readZippedDocuments } from "./read-zip.js";
 
-const OMITTED_TAG_NAMES = ["GroundOverlay", "NetworkLink", "Style"];
-const STYLE_PROPERTY_PATTERN =
-  /^(styleUrl|styleHash|(icon|stroke|fill)(-.*)?|label-.*)$/;
+const OMITTED_TAG_NAMES = ["GroundOverlay", "Model", "NetworkLink", "Style"];
+/** togeojson would turn these into attributes such as `fill` and `icon`. */
+const STYLE_TAG_NAMES = ["Style", "StyleMap", "styleUrl"];
 
-function removeStyleProperties(feature) {
-  const properties = Object.entries(feature.properties)
-    .filter(([name]) => !STYLE_PROPERTY_PATTERN.test(name))
-    .map(([name, value]) => [
-      name,
-      value?.["@type"] === "html" ? value.value : value,
-    ]);
+function normalizeDocument(document) {
+  const listElements = (tagName) => [...document.getElementsByTagName(tagName)];
+  for (const element of STYLE_TAG_NAMES.flatMap(listElements))
+    element.parentNode.removeChild(element);
+  // Google Earth and GDAL accept "8, 48"; togeojson drops such a vertex.
+  for (const element of listElements("coordinates"))
+    element.textContent = element.textContent.replace(/,\s+/g, ",");
+}
+
+function unwrapHtmlProperties(feature) {
+  const properties = Object.entries(feature.properties).map(([name, value]) => [
+    name,
+    value?.["@type"] === "html" ? value.value : value,
+  ]);
   return { ...feature, properties: Object.fromEntries(properties) };
 }
 
@@ -41,7 +48,7 @@ export function readKmlLayers({ filePath, encoding, addNote }) {
       );
     } else if (!node.properties["@geometry-type"]) {
       if (!layers.has(layerName)) layers.set(layerName, []);
-      layers.get(layerName).push(removeStyleProperties(node));
+      layers.get(layerName).push(unwrapHtmlProperties(node));
     }
   }
 
@@ -58,6 +65,7 @@ export function readKmlLayers({ filePath, encoding, addNote }) {
       if (document.getElementsByTagName(tagName).length > 0)
         addNote(`KML ${tagName} elements are left out.`);
     }
+    normalizeDocument(document);
     collectPlacemarks(kmlWithFolders(document), fileStem);
   }
   return layers;

@@ -7,6 +7,8 @@ export const ENCODING_ADVICE =
   'Set "encoding" on its source in fieldpeg.json, or pass --encoding to init, for example windows-1252.';
 export const CRS_ADVICE =
   'Set "crs" on its source in fieldpeg.json, or pass --crs to init, for example EPSG:25832.';
+export const LAYER_CRS_ADVICE =
+  'Correct its CRS in your GIS, or set "crs" for its layer under "layers" in fieldpeg.json.';
 
 /**
  * Returns the error for a source file that cannot be used.

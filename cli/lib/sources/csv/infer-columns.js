@@ -36,12 +36,13 @@ function parseDate(value, pattern) {
     : null;
 }
 
-function inferNumberColumn(values, separators, fileSeparator) {
+function inferNumberColumn(values, separators, resolveSeparator) {
   const ambiguousValue =
     separators.length > 1 && values.find((value) => /[.,]/.test(value));
-  if (ambiguousValue && !fileSeparator)
-    return { type: "String", ambiguousValue };
-  const separator = ambiguousValue ? fileSeparator : separators[0];
+  const separator = ambiguousValue
+    ? resolveSeparator(ambiguousValue)
+    : separators[0];
+  if (!separator) return { type: "String", ambiguousValue };
   const parse = (value) =>
     value.replace(GROUP_SEPARATOR_PATTERNS[separator], "").replace(",", ".");
   return {
@@ -64,10 +65,10 @@ function inferDateColumn(values) {
   };
 }
 
-function inferColumn(values, separators, fileSeparator) {
+function inferColumn(values, separators, resolveSeparator) {
   if (values.length === 0) return { type: "String" };
   if (separators.length > 0)
-    return inferNumberColumn(values, separators, fileSeparator);
+    return inferNumberColumn(values, separators, resolveSeparator);
   if (values.every((value) => /^(true|false)$/i.test(value))) {
     return {
       type: "Integer(Boolean)",
@@ -98,16 +99,18 @@ export function inferColumns({ columns, delimiter }) {
     ),
   ];
   const usualSeparator = delimiter === ";" ? "," : ".";
-  const fileSeparator =
-    provenSeparators.length > 1
-      ? null
-      : (provenSeparators[0] ?? usualSeparator);
+  function resolveSeparator(ambiguousValue) {
+    if (provenSeparators.length === 1) return provenSeparators[0];
+    const isUsual =
+      provenSeparators.length === 0 && ambiguousValue.includes(usualSeparator);
+    return isUsual ? usualSeparator : null;
+  }
 
   return valueLists.map((values, index) => {
     const { parse, ...column } = inferColumn(
       values,
       separatorLists[index],
-      fileSeparator,
+      resolveSeparator,
     );
     return {
       ...column,

@@ -7,7 +7,7 @@ import { createSourceError } from "../source-error.js";
 import { inferColumns } from "./infer-columns.js";
 import { readCsvTable } from "./read-csv-table.js";
 
-export const WKT_COLUMN_NAME = "geom";
+export const WKT_COLUMN_NAME = "fieldpeg_wkt";
 
 function readWkt({ row, columns, geometryColumns, filePath }) {
   const { wktIndex, xIndex, yIndex } = geometryColumns;
@@ -38,11 +38,11 @@ function readWkt({ row, columns, geometryColumns, filePath }) {
  * @param {string} options.outputPath
  * @param {(message: string) => void} options.addNote
  * @returns {{ hasGeometry: boolean, isGeographic: boolean, geometryRowNumbers: (number | null)[] }}
- *   `isGeographic` if the columns are named as latitude and longitude. `geometryRowNumbers`
- *   holds the source row number of each output row that has a geometry.
+ *   `geometryRowNumbers` holds the source row number of each output row that has a geometry.
  */
 export function normalizeCsv({ outputPath, addNote, ...options }) {
-  const { header, rows, delimiter, geometryColumns } = readCsvTable(options);
+  const { header, rows, delimiter, geometryColumns, isGeographic } =
+    readCsvTable(options);
   const cellLists = header.map((_, index) =>
     rows.map(({ cells }) => cells[index] ?? ""),
   );
@@ -93,7 +93,7 @@ export function normalizeCsv({ outputPath, addNote, ...options }) {
   writeFileSync(`${outputPath}t`, types.join(","));
   return {
     hasGeometry: Boolean(geometryColumns),
-    isGeographic: /^(lat|breitengrad)/i.test(header[geometryColumns?.yIndex]),
+    isGeographic,
     geometryRowNumbers: rows.map((row, index) =>
       lines[index][0] ? row.rowNumber : null,
     ),

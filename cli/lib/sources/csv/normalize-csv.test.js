@@ -134,3 +134,25 @@ for (const [fault, content, message] of [
     await assert.rejects(buildCsv(t, content), message);
   });
 }
+
+test("1.250 in a file with semicolons and no other decimals is kept as text and reported", async (t) => {
+  const layer = await buildCsv(t, "x;y;depth\n8;48;1.250");
+  assert.deepEqual(listValues(layer, "depth"), ["1.250"]);
+  assert.match(layer.report, /"1\.250" can be read in two ways/);
+});
+
+test("a coordinate with three decimals has no thousands separator", async (t) => {
+  const { features } = await buildCsv(t, "lat;lon\n48.123;8.456");
+  assert.deepEqual(features[0].geometry, createPoint(8.456, 48.123));
+});
+
+test("an X column is not paired with a latitude column", async (t) => {
+  const { features } = await buildCsv(t, "x,lat,lon\n4,48,8");
+  assert.deepEqual(features[0].geometry, createPoint(8, 48));
+});
+
+test("windows-1252 text keeps the characters that Latin-1 lacks", async (t) => {
+  const content = Buffer.from("name,lat,lon\n\x84A\x93 \x80,48,8", "latin1");
+  const layer = await buildCsv(t, content, { encoding: "windows-1252" });
+  assert.deepEqual(listValues(layer, "name"), ["„A“ €"]);
+});

@@ -7,13 +7,23 @@ import { createSourceError, ENCODING_ADVICE } from "../source-error.js";
 
 const DELIMITERS = [";", "\t", ",", "|"];
 const PREVIEW_ROW_COUNT = 50;
-const GEOMETRY_NAME_PATTERNS = {
-  xField:
-    /^((point|pos|utm|coord|gps)?x(coord(inate)?|koord(inate)?|wert)?|lon|lng|long|longitude|east(ing)?|rechtswert|ostwert|längengrad)$/,
-  yField:
-    /^((point|pos|utm|coord|gps)?y(coord(inate)?|koord(inate)?|wert)?|lat|latitude|north(ing)?|hochwert|nordwert|breitengrad)$/,
-  wktField: /^(wkt(geom(etry)?)?|(the)?geom(etry|etrie)?(wkt)?)$/,
-};
+const WKT_NAME_PATTERN = /^(wkt(geom(etry)?)?|(the)?geom(etry|etrie)?(wkt)?)$/;
+const LATITUDE_NAME_PATTERN = /^((decimal|gps)?(lat|latitude)|breitengrad)$/;
+/** By precedence. Both columns must be of one pair, or they would be in different systems. */
+const COORDINATE_NAME_PATTERNS = [
+  {
+    x: /^(point|pos|utm|coord|gps)?x(coord(inate)?|koord(inate)?|wert)?$/,
+    y: /^(point|pos|utm|coord|gps)?y(coord(inate)?|koord(inate)?|wert)?$/,
+  },
+  {
+    x: /^(east(ing)?|rechtswert|ostwert)$/,
+    y: /^(north(ing)?|hochwert|nordwert)$/,
+  },
+  {
+    x: /^((decimal|gps)?(lon|lng|long|longitude)|längengrad)$/,
+    y: LATITUDE_NAME_PATTERN,
+  },
+];
 
 function simplifyName(name) {
   return name
@@ -22,22 +32,28 @@ function simplifyName(name) {
     .replace(/\(.*\)|[\s_.-]/g, "");
 }
 
+function findNamedColumns(names, { xField, yField, wktField }) {
+  const findIndex = (name) => names.indexOf(simplifyName(name));
+  const columns = wktField
+    ? { wktIndex: findIndex(wktField) }
+    : { xIndex: findIndex(xField), yIndex: findIndex(yField) };
+  return Object.values(columns).includes(-1) ? null : columns;
+}
+
 /** Returns `{ wktIndex }`, `{ xIndex, yIndex }` or null. */
 function findGeometryColumns(header, options) {
   const names = header.map(simplifyName);
-  const findIndex = (role) =>
-    names.findIndex((name) =>
-      options[role]
-        ? name === simplifyName(options[role])
-        : GEOMETRY_NAME_PATTERNS[role].test(name),
-    );
-  const [xIndex, yIndex, wktIndex] = Object.keys(GEOMETRY_NAME_PATTERNS).map(
-    findIndex,
+  if (options.wktField || (options.xField && options.yField))
+    return findNamedColumns(names, options);
+  const findIndex = (pattern) => names.findIndex((name) => pattern.test(name));
+  const wktIndex = findIndex(WKT_NAME_PATTERN);
+  if (wktIndex >= 0) return { wktIndex };
+  return (
+    COORDINATE_NAME_PATTERNS.map(({ x, y }) => ({
+      xIndex: findIndex(x),
+      yIndex: findIndex(y),
+    })).find(({ xIndex, yIndex }) => xIndex >= 0 && yIndex >= 0) ?? null
   );
-  if (wktIndex >= 0 && !options.xField) return { wktIndex };
-  return xIndex >= 0 && yIndex >= 0 && !options.wktField
-    ? { xIndex, yIndex }
-    : null;
 }
 
 function countFilledCells(cells) {
@@ -83,7 +99,8 @@ function findHeader(text, options) {
  * @param {string} [options.xField] Absent, as the next two: recognized by name.
  * @param {string} [options.yField]
  * @param {string} [options.wktField]
- * @returns {{ header: string[], rows: { rowNumber: number, cells: string[] }[], delimiter: string, geometryColumns: object | null }}
+ * @returns {{ header: string[], rows: { rowNumber: number, cells: string[] }[], delimiter: string, geometryColumns: object | null, isGeographic: boolean }}
+ *   `isGeographic` if the coordinate columns are named as latitude and longitude.
  */
 export function readCsvTable({ filePath, encoding, ...options }) {
   const text = decodeText({
@@ -131,5 +148,8 @@ export function readCsvTable({ filePath, encoding, ...options }) {
       `row ${wideRow.rowNumber} has more values than the header has names. Put values that contain "${delimiter}" in quotes.`,
     );
   }
-  return { header, rows, delimiter, geometryColumns };
+  const isGeographic = LATITUDE_NAME_PATTERN.test(
+    simplifyName(header[geometryColumns?.yIndex] ?? ""),
+  );
+  return { header, rows, delimiter, geometryColumns, isGeographic };
 }
