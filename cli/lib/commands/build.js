@@ -43,7 +43,11 @@ export function addBuildCommand(
     .requiredOption("--output <file>", "the package file to write")
     .action(async (options) => {
       const outputPath = path.resolve(projectDirectory, options.output);
-      const project = await loadProject({ projectDirectory, environment });
+      const project = await loadProject({
+        projectDirectory,
+        environment,
+        output,
+      });
       try {
         checkOutputPath({
           outputPath,

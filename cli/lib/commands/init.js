@@ -107,6 +107,7 @@ async function initializeProject({ sourcePaths, options, settings, context }) {
     projectDirectory,
     environment,
     settings,
+    output,
   });
   try {
     // The name identifies the project to the office, so a later title in QGIS must not change it.
@@ -176,7 +177,7 @@ export function addInitCommand(program, context) {
     )
     .option(
       "--crs <crs>",
-      "the CRS of sources that declare none, such as EPSG:25832",
+      "the CRS of sources that declare none or an impossible one, such as EPSG:25832",
     )
     .option(
       "--encoding <name>",

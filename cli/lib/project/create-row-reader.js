@@ -9,7 +9,11 @@ import { CoordinateError } from "../crs/create-transformer.js";
 import { toAttributeValue } from "../geopackage/column-values.js";
 import { decodeGeometry } from "../geopackage/decode-geometry.js";
 import { quoteIdentifier } from "../geopackage/open-database.js";
-import { createSourceError, ENCODING_ADVICE } from "../sources/source-error.js";
+import {
+  createSourceError,
+  ENCODING_ADVICE,
+  LAYER_CRS_ADVICE,
+} from "../sources/source-error.js";
 import { createPlainField } from "./create-column-field.js";
 
 const REPLACEMENT_CHARACTER = "\ufffd";
@@ -43,11 +47,7 @@ function transformRowGeometry(table, row, geometry) {
     return geometry && table.transformer.toWgs84(geometry);
   } catch (error) {
     if (!(error instanceof CoordinateError)) throw error;
-    throw createRowError(
-      table,
-      row,
-      `${error.message}. Set the right "crs" for its layer under "layers" in fieldpeg.json.`,
-    );
+    throw createRowError(table, row, `${error.message}. ${LAYER_CRS_ADVICE}`);
   }
 }
 

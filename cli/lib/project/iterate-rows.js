@@ -8,23 +8,27 @@ import { convertReadError } from "../sources/source-error.js";
  * @param {object} [options]
  * @param {string[]} [options.columnNames] Absent: every column.
  * @param {string} [options.condition] SQL.
+ * @param {string} [options.groupColumnName] Yields one row for each value of this column.
  * @param {number} [options.limit]
  */
 export function* iterateRows(
   table,
-  { columnNames, condition = "TRUE", limit = -1 } = {},
+  { columnNames, condition = "TRUE", groupColumnName, limit = -1 } = {},
 ) {
   const names =
     columnNames ??
     [...table.columns, table.geometryColumn]
       .filter(Boolean)
       .map(({ name }) => name);
+  const grouping = groupColumnName
+    ? `GROUP BY ${quoteIdentifier(groupColumnName)}`
+    : "";
   const ordering = table.primaryKey
     ? `ORDER BY ${quoteIdentifier(table.primaryKey)}`
     : "";
   try {
     const statement = table.database.prepare(
-      `SELECT ${names.map(quoteIdentifier).join(", ")} FROM ${quoteIdentifier(table.tableName)} WHERE ${condition} ${ordering} LIMIT ${limit}`,
+      `SELECT ${names.map(quoteIdentifier).join(", ")} FROM ${quoteIdentifier(table.tableName)} WHERE ${condition} ${grouping} ${ordering} LIMIT ${limit}`,
     );
     statement.setReadBigInts(true);
     // The binding creates arrays twice as fast as objects.

@@ -91,12 +91,14 @@ async function loadLayers(layerSources, context) {
  * @param {string} options.projectDirectory
  * @param {Record<string, string | undefined>} [options.environment] Supplies `PROJ_DATA`.
  * @param {object} [options.settings] Absent: read from fieldpeg.json.
+ * @param {object} [options.output] Absent: shows no progress.
  * @throws {CommandError} If a source or a setting cannot be used.
  */
 export async function loadProject({
   projectDirectory,
   environment = {},
   settings = readSettings(projectDirectory),
+  output,
 }) {
   const report = createReport();
   const gridDirectories = listGridDirectories({
@@ -104,7 +106,7 @@ export async function loadProject({
     settings,
     environment,
   });
-  const datasets = createDatasetCache({ report });
+  const datasets = createDatasetCache({ report, output });
   const context = {
     projectDirectory: path.resolve(projectDirectory),
     settings,

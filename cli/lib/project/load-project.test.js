@@ -235,3 +235,23 @@ test("a view without end is refused at the feature limit", async (t) => {
     /data\.gpkg: .*limit of 10,000,000 features/,
   );
 });
+
+test("automatic categories leave out the values of rows that are not exported", async (t) => {
+  const directory = await createDataProject(t, {
+    settings: {
+      layers: {
+        trees: {
+          exportFilter: "height > 10",
+          style: { categoryField: "genus" },
+        },
+      },
+    },
+  });
+  const { layers } = await buildAndInspect(directory);
+  assert.deepEqual(
+    layers.trees.style.classes
+      .filter(({ filter }) => filter)
+      .map(({ label }) => label),
+    ["Tilia"],
+  );
+});

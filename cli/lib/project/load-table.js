@@ -1,6 +1,5 @@
 import { CommandError } from "../command-error.js";
 import { createTransformer } from "../crs/create-transformer.js";
-import { toAttributeValue } from "../geopackage/column-values.js";
 import { describeTable } from "../geopackage/describe-table.js";
 import { quoteIdentifier } from "../geopackage/open-database.js";
 import { createSourceError, CRS_ADVICE } from "../sources/source-error.js";
@@ -14,7 +13,13 @@ const SAMPLE_ROW_COUNT = 500;
 /** The version that a row gets when it is first published. */
 const FIRST_SERVER_VERSION = 1;
 
-async function createTableTransformer({
+/**
+ * Returns the result of `createTransformer` for a table or raster of a source file.
+ *
+ * @param {{ filePath: string, tableName: string, crs?: string | null, gridDirectories?: string[] }} options
+ * @throws {CommandError} If `crs` is absent or unknown.
+ */
+export async function createTableTransformer({
   filePath,
   tableName,
   crs,
@@ -68,6 +73,29 @@ function* iterateFeatures(table, readRow) {
   }
 }
 
+/** Rows that are not exported are skipped, since the values reach the phone in a style. */
+function listExportedValues(table, { columnName, limit, ...rules }) {
+  const fields = table.columns
+    .filter(({ name }) => name === columnName)
+    .map(createPlainField);
+  const readRow = createRowReader(table, { ...rules, fields });
+  const valuesByColumnValue = new Map();
+  const isFiltered = rules.exportFilter || rules.exportArea;
+  for (const row of iterateRows(table, {
+    condition: `${quoteIdentifier(columnName)} <> ''`,
+    groupColumnName: isFiltered ? undefined : columnName,
+  })) {
+    if (valuesByColumnValue.size === limit) break;
+    if (valuesByColumnValue.has(row[columnName])) continue;
+    const { attributes, isExported } = readRow(row);
+    if (isExported)
+      valuesByColumnValue.set(row[columnName], attributes[columnName]);
+  }
+  return [...valuesByColumnValue.values()].sort((left, right) =>
+    left < right ? -1 : 1,
+  );
+}
+
 /**
  * Opens a GeoPackage table for reading.
  *
@@ -79,6 +107,7 @@ function* iterateFeatures(table, readRow) {
  * @param {boolean} [options.isGeoPackage] False if `database` is a converted copy.
  * @param {string | null} [options.crs] Absent: the table's own.
  * @param {string[]} [options.gridDirectories]
+ * @param {object | null} [options.transformer] Absent: created for `crs`.
  */
 export async function openTable({
   database,
@@ -88,6 +117,7 @@ export async function openTable({
   isGeoPackage = true,
   crs,
   gridDirectories,
+  transformer,
 }) {
   const description = describeTable(database, tableName);
   const { geometryColumn, columns, primaryKey } = description;
@@ -105,12 +135,13 @@ export async function openTable({
       columns.some(({ name }) => name === ID_COLUMN_NAME),
     transformer:
       geometryColumn &&
-      (await createTableTransformer({
-        filePath,
-        tableName,
-        crs: crs ?? geometryColumn.crs,
-        gridDirectories,
-      })),
+      (transformer ??
+        (await createTableTransformer({
+          filePath,
+          tableName,
+          crs: crs ?? geometryColumn.crs,
+          gridDirectories,
+        }))),
     deriveFeatureId: createFeatureIdDeriver(recordLayerId),
 
     /** Returns the first rows as features with every column. */
@@ -120,18 +151,6 @@ export async function openTable({
         createRowReader(table, { fields: plainFields }),
       );
       return sampleFeatures;
-    },
-
-    /** Returns at most `limit` distinct non-empty values of a column. */
-    listDistinctValues(columnName, limit) {
-      const field = plainFields.find(({ name }) => name === columnName);
-      const statement = database.prepare(
-        `SELECT DISTINCT ${quoteIdentifier(columnName)} AS value FROM ${quoteIdentifier(tableName)} WHERE ${quoteIdentifier(columnName)} <> '' ORDER BY 1 LIMIT ?`,
-      );
-      statement.setReadBigInts(true);
-      return statement
-        .all(limit)
-        .map(({ value }) => toAttributeValue(value, field));
     },
   };
   return table;
@@ -182,6 +201,15 @@ export function applyExportRules(
     },
     readRow,
     readFeatures: () => iterateFeatures(table, readRow),
+
+    /** Returns at most `limit` distinct non-empty values of a column, in ascending order. */
+    listDistinctValues: (columnName, limit) =>
+      listExportedValues(table, {
+        columnName,
+        limit,
+        exportFilter,
+        exportArea,
+      }),
   };
 }
 

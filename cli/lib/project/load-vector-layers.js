@@ -220,8 +220,21 @@ function readRenames(table, layerSources) {
  */
 export async function loadVectorLayers({ table, layerSources, context }) {
   const allFields = await readFields({ table, layerSources, context });
+  const rowRules = {
+    exportFilter: readExportFilter(table, layerSources),
+    exportArea: context.settings.exportArea,
+  };
+  const filteredTable = applyExportRules(table, {
+    ...rowRules,
+    fields: allFields,
+  });
   const layers = layerSources.flatMap((layerSource) =>
-    createLayers({ table, fields: allFields, layerSource, context }),
+    createLayers({
+      table: filteredTable,
+      fields: allFields,
+      layerSource,
+      context,
+    }),
   );
   const fields = selectExportedFields({
     table,
@@ -229,13 +242,11 @@ export async function loadVectorLayers({ table, layerSources, context }) {
     layers,
     layerSources,
   });
-  const exportFilter = readExportFilter(table, layerSources);
   const isEditable = layerSources[0].editable;
   return {
     table: applyExportRules(table, {
       fields,
-      exportFilter,
-      exportArea: context.settings.exportArea,
+      ...rowRules,
       isEditable,
       renames: readRenames(table, layerSources),
     }),

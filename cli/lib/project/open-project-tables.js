@@ -10,9 +10,9 @@ import {
   convertReadError,
   createSourceError,
 } from "../sources/source-error.js";
-import { chooseCrs } from "./choose-crs.js";
 import { deriveLayerId, deriveRecordLayerId } from "./derive-ids.js";
-import { ID_COLUMN_NAME, openTable } from "./load-table.js";
+import { ID_COLUMN_NAME } from "./load-table.js";
+import { openLayerTable } from "./open-layer-table.js";
 import { summarizeGeometries } from "./summarize-geometries.js";
 
 /** Groups vector layers by their table. An editable layer leads its group. */
@@ -96,30 +96,18 @@ export async function openProjectTables(layerSources, context) {
   let rowCount = 0;
   for (const group of groups) {
     const [layerSource] = group;
-    const { tableName, dataset } = layerSource;
-    const { database, filePath } = dataset;
+    const { filePath } = layerSource.dataset;
     try {
       rowCount += countUnfilteredRows(group, context.settings);
       checkFeatureCount(rowCount, filePath);
-      const { geometryColumn } = describeTable(database, tableName);
-      const table = await openTable({
-        database,
-        filePath,
-        tableName,
+      const table = await openLayerTable({
+        layerSource,
         recordLayerId: chooseRecordLayerId(
           layerSource,
           leaders,
           context.projectDirectory,
         ),
-        isGeoPackage: dataset.format === "geopackage",
-        crs:
-          geometryColumn &&
-          chooseCrs({
-            layerSource,
-            declaredCrs: geometryColumn.crs,
-            report: context.report,
-          }),
-        gridDirectories: context.gridDirectories,
+        context,
       });
       results.push({
         table: { ...table, ...summarizeGeometries(table) },

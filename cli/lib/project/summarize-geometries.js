@@ -3,8 +3,7 @@ import {
   listGeometryParts,
 } from "../geopackage/geometry-types.js";
 import { listPositions } from "../geopackage/positions.js";
-import { decodeRowGeometry } from "./create-row-reader.js";
-import { iterateRows } from "./iterate-rows.js";
+import { iterateGeometries } from "./iterate-geometries.js";
 
 const GEOMETRY_TYPES = ["point", "line", "polygon"];
 
@@ -17,7 +16,7 @@ const GEOMETRY_TYPES = ["point", "line", "polygon"];
  *   `geometryTypes` has one item for each layer that the table becomes.
  */
 export function summarizeGeometries(table) {
-  const { geometryColumn, primaryKey, filePath } = table;
+  const { geometryColumn, filePath } = table;
   if (!geometryColumn)
     return { geometryTypes: ["none"], hasZ: false, isMulti: false };
 
@@ -32,11 +31,7 @@ export function summarizeGeometries(table) {
     return { geometryTypes: [declaredType], hasZ, isMulti };
 
   const foundTypes = new Set();
-  for (const row of iterateRows(table, {
-    columnNames: [geometryColumn.name, primaryKey].filter(Boolean),
-  })) {
-    const { geometry } = decodeRowGeometry(table, row);
-    if (!geometry) continue;
+  for (const geometry of iterateGeometries(table)) {
     for (const part of listGeometryParts(geometry))
       foundTypes.add(getLayerGeometryType(part.type));
     isMulti ||= geometry.type.startsWith("Multi");

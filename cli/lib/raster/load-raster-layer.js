@@ -1,4 +1,4 @@
-import { chooseCrs } from "../project/choose-crs.js";
+import { chooseTransformer } from "../project/choose-transformer.js";
 import { createLayer } from "../project/create-layer.js";
 import { deriveLayerId } from "../project/derive-ids.js";
 import { readRasterPresentation } from "../qgis/read-presentation.js";
@@ -9,10 +9,8 @@ import { WORLD_BBOX } from "./get-tile-range.js";
 import { openAlignedGeoPackageTiles, openMbTiles } from "./open-tile-table.js";
 import { openWarpedRaster } from "./open-warped-raster.js";
 
-function openRaster(
-  layerSource,
-  { settings, datasets, gridDirectories, report },
-) {
+function openRaster(layerSource, context) {
+  const { settings, datasets, gridDirectories, report } = context;
   const { dataset, tableName, key } = layerSource;
   const { filePath, format } = dataset;
   const limits = {
@@ -37,7 +35,8 @@ function openRaster(
     filePath,
     inputPath,
     openOptions: format === "geopackage" ? [`TABLE=${tableName}`] : [],
-    chooseCrs: (declaredCrs) => chooseCrs({ layerSource, declaredCrs, report }),
+    chooseTransformer: (options) =>
+      chooseTransformer({ ...options, layerSource, context }),
     gridDirectories,
     addNote: (message) => report.add(key, message),
     onClose: datasets.onClose,

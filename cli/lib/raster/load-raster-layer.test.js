@@ -138,6 +138,14 @@ test("reads a JPEG-compressed TIFF", async (t) => {
   );
 });
 
+test("a raster outside its CRS is refused", async (t) => {
+  const filePath = await writeRaster(t, "ortho.tif", ["-a_srs", "EPSG:4326"]);
+  await assert.rejects(
+    loadRaster(filePath),
+    /ortho\.tif: .*outside WGS 84.*"crs"/,
+  );
+});
+
 test("a picture without a georeference is refused", async (t) => {
   const directory = createDirectory(t, {
     "scan.png": await createRedImage().png().toBuffer(),

@@ -15,7 +15,7 @@ import {
   translateRaster,
   warpRaster,
 } from "../gdal/run-utility.js";
-import { createSourceError, CRS_ADVICE } from "../sources/source-error.js";
+import { createSourceError } from "../sources/source-error.js";
 import { getTileRange } from "./get-tile-range.js";
 import { renderTilePyramid, TILE_PIXELS } from "./render-tile-pyramid.js";
 import { transcodeTiff } from "./transcode-tiff.js";
@@ -130,7 +130,7 @@ function warpTile(gdal, source, { zoom, x, y }) {
  * @param {string} options.filePath The user's file, named in errors.
  * @param {string} options.inputPath The file that GDAL opens.
  * @param {string[]} options.openOptions
- * @param {(declaredCrs: string | null) => string | null} options.chooseCrs
+ * @param {(options: object) => Promise<{ crs: string }>} options.chooseTransformer Bound to the layer.
  * @param {string[]} options.gridDirectories
  * @param {number[]} options.exportArea
  * @param {number} [options.maxZoom] Absent: the raster's own resolution.
@@ -143,7 +143,7 @@ export async function openWarpedRaster({
   filePath,
   inputPath,
   openOptions,
-  chooseCrs,
+  chooseTransformer,
   gridDirectories,
   exportArea,
   maxZoom = MAX_NATIVE_ZOOM,
@@ -161,19 +161,27 @@ export async function openWarpedRaster({
   });
   onClose(() => gdal.call("GDALClose", original));
 
-  const { bands, size, geoTransform, coordinateSystem, metadata } =
-    describeRaster(gdal, { source: original });
+  const {
+    bands,
+    size,
+    geoTransform,
+    cornerCoordinates,
+    coordinateSystem,
+    metadata,
+  } = describeRaster(gdal, { source: original });
   if (!geoTransform)
     throw createSourceError(
       filePath,
       "is not georeferenced. Put its world file beside it, or georeference it in your GIS.",
     );
-  const crs = chooseCrs(transcoded?.crs ?? (coordinateSystem?.wkt || null));
-  if (!crs)
-    throw createSourceError(
-      filePath,
-      `declares no coordinate reference system. ${CRS_ADVICE}`,
-    );
+  const { crs } = await chooseTransformer({
+    declaredCrs: transcoded?.crs ?? (coordinateSystem?.wkt || null),
+    readGeometries: () =>
+      Object.values(cornerCoordinates).map((coordinates) => ({
+        type: "Point",
+        coordinates,
+      })),
+  });
   const args = [
     "-of",
     "VRT",

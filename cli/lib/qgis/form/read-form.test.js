@@ -293,3 +293,23 @@ for (const [setting, layerSettings, expectedLabels] of [
     );
   });
 }
+
+test("a key list leaves out the rows outside the export area", async (t) => {
+  const lookup = { Layer: "trees", Key: "name", Value: "name" };
+  const { layers } = await buildQgisProject(t, {
+    layers: [
+      { name: "beds", xml: createWidgets({ name: ["ValueRelation", lookup] }) },
+      { name: "trees" },
+    ],
+    files: {
+      "fieldpeg.json": {
+        formatVersion: 1,
+        sources: [{ path: "park.qgs" }],
+        exportArea: [8.05, 48.05, 9, 49],
+      },
+    },
+  });
+  assert.deepEqual(layers.beds.fieldsByName.name.entries, [
+    { code: "Sapling", label: "Sapling" },
+  ]);
+});

@@ -1,23 +1,22 @@
-import {
-  evaluateExpression,
-  isExpressionTrue,
-} from "@fieldpeg/common/expressions/evaluate-expression.js";
+import { evaluateExpression } from "@fieldpeg/common/expressions/evaluate-expression.js";
 import { listFieldNames } from "@fieldpeg/common/expressions/list-field-names.js";
 
 import { intersectFilters } from "../../expressions/build-expression.js";
 import { translateFieldOrExpression } from "../../expressions/translate-expression.js";
-import { describeTable } from "../../geopackage/describe-table.js";
 import { createPlainField } from "../../project/create-column-field.js";
 import { createRowReader } from "../../project/create-row-reader.js";
+import { deriveRecordLayerId } from "../../project/derive-ids.js";
 import { iterateRows } from "../../project/iterate-rows.js";
+import { openLayerTable } from "../../project/open-layer-table.js";
 import { readExpressionSetting } from "../../settings/read-setting.js";
 import { openLayerData } from "../open-layer-data.js";
 
 /** The manifest holds every entry, and the phone parses it on opening the map. */
 const MAX_ENTRY_COUNT = 50_000;
 
-function readEntries({ table, rowFilter, key, label, keyListFilter }) {
+function readEntries({ table, rowRules, key, label, keyListFilter }) {
   const readRow = createRowReader(table, {
+    ...rowRules,
     fields: table.columns.map(createPlainField),
   });
   const filterNames = listFieldNames(keyListFilter);
@@ -25,7 +24,7 @@ function readEntries({ table, rowFilter, key, label, keyListFilter }) {
   for (const row of iterateRows(table)) {
     const feature = readRow(row);
     const code = evaluateExpression(key, feature);
-    if (code === null || !isExpressionTrue(rowFilter, feature)) continue;
+    if (code === null || !feature.isExported) continue;
     if (entries.length === MAX_ENTRY_COUNT) return null;
     const attributes = Object.fromEntries(
       filterNames.map((name) => [name, feature.attributes[name]]),
@@ -59,20 +58,25 @@ export async function readLookup({ lookup, source, context, addNote }) {
   if (layer?.kind !== "vector")
     return omitList("its layer is not in the project");
   // A key list must not carry what the settings of its layer keep in the office.
-  const { offline, exportFilter, fields } =
-    context.settings.layers?.[layer.name] ?? {};
+  const settings = context.settings.layers?.[layer.name] ?? {};
+  const { offline, exportFilter, fields } = settings;
   if (offline === false) return omitList(`"${layer.name}" is not exported`);
   const data = await openLayerData({ qgisLayer: layer, source, context });
   if (!data.ok) return omitList(data.message);
 
-  const { database, filePath, format } = data.dataset;
-  const table = {
-    ...describeTable(database, data.tableName),
-    geometryColumn: null,
-    database,
-    filePath,
-    isGeoPackage: format === "geopackage",
-  };
+  const { dataset, tableName } = data;
+  const table = await openLayerTable({
+    layerSource: {
+      key: layer.name,
+      qgisLayer: layer,
+      settings,
+      source,
+      dataset,
+      tableName,
+    },
+    recordLayerId: deriveRecordLayerId(dataset.filePath, tableName),
+    context,
+  });
   const columnNames = table.columns.map(({ name }) => name);
   const rowFilter = intersectFilters([
     data.filter,
@@ -109,7 +113,10 @@ export async function readLookup({ lookup, source, context, addNote }) {
     : undefined;
   const entries = readEntries({
     table,
-    rowFilter,
+    rowRules: {
+      exportFilter: rowFilter,
+      exportArea: context.settings.exportArea,
+    },
     key,
     label,
     keyListFilter,
@@ -117,7 +124,7 @@ export async function readLookup({ lookup, source, context, addNote }) {
   if (!entries) return omitList(`it has more than ${MAX_ENTRY_COUNT} entries`);
   if (entries.length === 0)
     addNote(
-      `The list of choices is empty, because "${layer.name}" has no rows.`,
+      `The list of choices is empty, because "${layer.name}" has no exported rows.`,
     );
   if (lookup.isSortedByLabel) {
     const collator = new Intl.Collator("en", { numeric: true });
