@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import { runWithProjectLock } from "./run-with-project-lock.js";
-import { media } from "./schema.js";
+import { media, records, revisions as revisionTable } from "./schema.js";
 
 // pg returns bigint as text. A sequence stays far below 2^53, where float8 is exact.
 const REVISION_COLUMNS = sql`
@@ -122,33 +122,39 @@ function createRevisionLog(
   const hasRemoteKey = (remoteKeys) =>
     and(eq(media.projectId, projectId), inArray(media.remoteKey, remoteKeys));
 
-  // A lateral join makes one index probe per id. With `= any(ids)`, the planner
-  // scans the whole project while its statistics predate a large first publish.
-  async function selectByIds(ids, selection) {
+  // One index probe per id. `offset 0` hides the project condition from the probe:
+  // while the statistics lack a new project, the planner would scan all its rows for each id.
+  async function selectByIds({ ids, columns, table, idColumn }) {
     const { rows } = await transaction.execute(sql`
-      select found.* from unnest(${sql.param(ids)}::uuid[]) as requested(id),
-      lateral (${selection} and project_id = ${projectId} offset 0) as found`);
+      select ${columns} from unnest(${sql.param(ids)}::uuid[]) as requested(id),
+      lateral (select * from ${table} where ${idColumn} = requested.id offset 0) as found
+      where found.project_id = ${projectId}`);
     return rows;
   }
 
   return {
     head: { sequence: headSequence, revisionId: headRevisionId },
-    listRecords: (recordIds) =>
-      selectByIds(
-        recordIds,
-        sql`select ${REVISION_COLUMNS}, is_unpackaged as "isUnpackaged" from records where record_id = requested.id`,
-      ),
-    listMutations: (mutationIds) =>
-      selectByIds(
-        mutationIds,
-        sql`select ${REVISION_COLUMNS}, mutation_id as "mutationId", package_version as "packageVersion"
-          from revisions where mutation_id = requested.id`,
-      ),
-    listHistory: (recordIds) =>
-      selectByIds(
-        recordIds,
-        sql`select record_id as "recordId", content from revisions where record_id = requested.id`,
-      ),
+    listRecords: (ids) =>
+      selectByIds({
+        ids,
+        columns: sql`${REVISION_COLUMNS}, is_unpackaged as "isUnpackaged"`,
+        table: records,
+        idColumn: records.recordId,
+      }),
+    listMutations: (ids) =>
+      selectByIds({
+        ids,
+        columns: sql`${REVISION_COLUMNS}, mutation_id as "mutationId", package_version as "packageVersion"`,
+        table: revisionTable,
+        idColumn: revisionTable.mutationId,
+      }),
+    listHistory: (ids) =>
+      selectByIds({
+        ids,
+        columns: sql`record_id as "recordId", content`,
+        table: revisionTable,
+        idColumn: revisionTable.recordId,
+      }),
     async listMediaKeys(remoteKeys) {
       const rows = await transaction
         .select({ remoteKey: media.remoteKey })
