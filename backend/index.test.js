@@ -112,14 +112,14 @@ for (const [path, contentType, limit] of [
 
 test("SIGTERM lets a running request finish, then exits with status 0", async () => {
   const { worker, projectId } = await createTestOrganization(deployment);
-  const { url, stop, logLines } = await deployment.startInstance();
+  const { url, stopProcess, logLines } = await deployment.startInstance();
   const outgoing = startPost({
     url: `${url}/sync`,
     token: worker.token,
     headers: { Expect: "100-continue" },
   });
   await once(outgoing, "continue");
-  const exit = stop("SIGTERM");
+  const exit = stopProcess("SIGTERM");
   await retryUntilSuccess(() => assert.match(logLines.join(), /draining/));
   const [response] = await once(
     outgoing.end(

@@ -98,7 +98,7 @@ export function createApiClient({ baseUrl, getToken = () => null, adapter }) {
     uploadMedia,
     getPackageRequest: (projectId) =>
       describeRequest(getPackagePath(projectId)),
-    getMediaRequest: (options) => describeRequest(getMediaPath(options)),
+
     login: ({ username, password }) =>
       requestJson({
         method: "POST",

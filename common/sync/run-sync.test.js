@@ -156,10 +156,10 @@ test("after a timeout, the next run sends smaller batches", async () => {
 });
 
 test("thousands of changes that a newer package holds are offered as an update, not pulled", async () => {
-  const { device, editor, push, pull, publishPackage } =
+  const { device, editor, pushItems, pull, publishPackage } =
     await createTestCrew(backend);
   for (let batchIndex = 0; batchIndex < 4; batchIndex += 1) {
-    await push({
+    await pushItems({
       account: editor,
       features: Array.from({ length: 500 }, () =>
         createFeatureItem({ packageVersion: null }),

@@ -14,11 +14,13 @@ import { spawnBackend } from "./spawn-backend.js";
  * @param {object} [options.database] Absent: a new test database.
  * @param {Record<string, string>} [options.environment]
  * @param {string[]} [options.nodeArguments]
+ * @param {string[]} [options.commandLine] See `spawnBackend`.
  */
 export async function createDeployment({
   database: ownDatabase,
   environment,
   nodeArguments,
+  commandLine,
 } = {}) {
   const database = ownDatabase ?? (await createTestDatabase());
   const dataDirectory = await mkdtemp(
@@ -35,6 +37,7 @@ export async function createDeployment({
         ...environment,
       },
       nodeArguments,
+      commandLine,
     });
     instances.push(instance);
     return instance;
@@ -51,12 +54,12 @@ export async function createDeployment({
     startInstance,
     /** Kills the server with SIGKILL, runs `whileStopped`, and starts it on the same port. */
     async restart(whileStopped) {
-      await deployment.instance.stop();
+      await deployment.instance.stopProcess();
       await whileStopped?.();
       deployment.instance = await startInstance(new URL(deployment.url).port);
     },
     async close() {
-      await Promise.all(instances.map(({ stop }) => stop()));
+      await Promise.all(instances.map(({ stopProcess }) => stopProcess()));
       await deployment.repository.close();
       if (!ownDatabase) await database.drop();
       await rm(dataDirectory, { recursive: true, force: true });

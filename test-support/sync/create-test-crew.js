@@ -10,7 +10,7 @@ export async function createTestCrew(backend) {
   const features = ["MH-1", "MH-2"].map((name) =>
     createFeatureItem({ packageVersion: null, attributes: { name } }),
   );
-  await organization.push({ account: editor, features });
+  await organization.pushItems({ account: editor, features });
   const device = await createTestDevice({ account: worker, projectId });
   const otherDevice = await createTestDevice({ account: colleague, projectId });
   await device.sync();

@@ -107,7 +107,7 @@ export async function createTestOrganization(
   }
 
   /** Sends POST /sync, as the worker unless `account` is given. */
-  function push({
+  function pushItems({
     account = accounts.worker,
     features = [],
     notes = [],
@@ -129,12 +129,12 @@ export async function createTestOrganization(
     projectId,
     firstPackage: await publishPackage(manifest, packageBytes),
     publishPackage,
-    push,
+    pushItems,
     /** Resolves with the result of one feature. An office edit is sent as the editor. */
     async pushFeature(item) {
       const account =
         item.packageVersion === null ? accounts.editor : accounts.worker;
-      return (await push({ account, features: [item] })).results[0];
+      return (await pushItems({ account, features: [item] })).results[0];
     },
     pull: (query) =>
       accounts.worker.apiClient.getChanges({ projectId, cursor: 0, ...query }),

@@ -7,7 +7,7 @@ import {
   TEST_PASSWORD,
 } from "./test-project.js";
 
-export const PACKAGE_TEXT = "package";
+const PACKAGE_TEXT = "package";
 
 /** Returns a multipart body with text `fields`, then a file. */
 export function createUploadBody(fields) {
@@ -38,10 +38,10 @@ export async function listRouteCalls({
   projectId,
   colleague: { username },
   uploadPhoto,
-  push,
+  pushItems,
 }) {
   const photo = await uploadPhoto();
-  const { checkpoint } = await push({ notes: [createNoteItem()] });
+  const { checkpoint } = await pushItems({ notes: [createNoteItem()] });
   const calls = {
     "GET /health": {},
     "POST /auth/login": { json: { username, password: TEST_PASSWORD } },

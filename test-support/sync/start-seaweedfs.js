@@ -57,7 +57,7 @@ export async function startSeaweedfs() {
   });
   const exit = once(child, "close");
 
-  async function close() {
+  async function stopServer() {
     child.kill("SIGKILL");
     await exit;
     await rm(directory, { recursive: true, force: true });
@@ -77,8 +77,8 @@ export async function startSeaweedfs() {
       200,
     );
   }).catch(async (error) => {
-    await close();
+    await stopServer();
     throw error;
   });
-  return { s3, close };
+  return { s3, close: stopServer };
 }

@@ -43,11 +43,19 @@ export async function startTestBackend({
   const faultControls = addFaultInjection(app, { repository });
   const url = await app.listen({ host: "127.0.0.1", port: 0 });
 
-  async function close() {
+  async function closeBackend() {
     await app.close();
     await repository.close?.();
     if (!sharedDatabase) await database?.drop();
     await rm(dataDirectory, { recursive: true, force: true });
   }
-  return { url, app, repository, database, storage, ...faultControls, close };
+  return {
+    url,
+    app,
+    repository,
+    database,
+    storage,
+    ...faultControls,
+    close: closeBackend,
+  };
 }

@@ -95,16 +95,42 @@ test("case S5: five devices send 60 edits each at once, and agree after the next
 });
 
 test("a push of 500 items makes as many queries as a push of one", async (t) => {
-  const { push } = await createTestOrganization(instances[0]);
+  const { pushItems } = await createTestOrganization(instances[0]);
   const { mock } = t.mock.method(pg.Client.prototype, "query");
   async function countQueries(length) {
     mock.resetCalls();
-    await push({ features: Array.from({ length }, () => createFeatureItem()) });
+    await pushItems({
+      features: Array.from({ length }, () => createFeatureItem()),
+    });
     return mock.callCount();
   }
   // The first push also loads the manifest.
   await countQueries(1);
   assert.equal(await countQueries(500), await countQueries(1));
+});
+
+test("a push probes the id indexes while the statistics lack its project", async (t) => {
+  const createFeatures = () =>
+    Array.from({ length: 500 }, () => createFeatureItem());
+  const analyzedProject = await createTestOrganization(instances[0]);
+  await analyzedProject.pushItems({ features: createFeatures() });
+  await database.query("analyze records, revisions");
+  const { pushItems } = await createTestOrganization(instances[0]);
+  const { mock } = t.mock.method(pg.Client.prototype, "query");
+  await pushItems({ features: createFeatures() });
+
+  const lookups = mock.calls
+    .map((call) => call.arguments)
+    .filter(([{ text }]) => text.includes("requested.id"));
+  const plans = await Promise.all(
+    lookups.map(([{ text }, values]) =>
+      database.query(`explain ${text}`, values),
+    ),
+  );
+  assert.deepEqual(
+    JSON.stringify(plans).match(/(?<=Scan using )\w+(?= on re)/g),
+    ["revisions_mutation", "records_record_id_project_id_pk"],
+  );
 });
 
 test("the database of schema version 1 opens whole", async (t) => {

@@ -61,7 +61,7 @@ test("segments that do not cover the file are refused", async () => {
 
 test("a package with older records cannot replace the current one", async () => {
   const organization = await createTestOrganization(backend);
-  const { checkpoint } = await organization.push({
+  const { checkpoint } = await organization.pushItems({
     features: [createFeatureItem()],
   });
   await organization.publishPackage(createManifest({ checkpoint }));

@@ -213,7 +213,7 @@ function createSyncBodySchema({ feature, note }) {
       },
       authorId: {
         ...UUID,
-        description: "Editors only: the user whose recovery file this is",
+        description: "Editors only: the user whose recovered work this is",
       },
       features: { ...createArraySchema(feature), default: [] },
       notes: { ...createArraySchema(note), default: [] },

@@ -31,9 +31,9 @@ testContract(
 
 testContract(
   "changes hold each record once, in sequence order, tombstones included",
-  async ({ push, pull }) => {
+  async ({ pushItems, pull }) => {
     const [first, second] = [createFeatureItem(), createFeatureItem()];
-    await push({
+    await pushItems({
       features: [first, second, createNextItem(first, { deleted: true })],
     });
     assert.deepEqual(listIds((await pull()).features), [second.id, first.id]);
@@ -42,9 +42,9 @@ testContract(
 
 testContract(
   "the cursor continues where a page ended",
-  async ({ push, pull }) => {
+  async ({ pushItems, pull }) => {
     const notes = [createNoteItem(), createNoteItem(), createNoteItem()];
-    await push({ notes });
+    await pushItems({ notes });
     const firstPage = await pull({ limit: 2 });
     const secondPage = await pull({ limit: 2, cursor: firstPage.cursor });
     assert.deepEqual(
@@ -57,8 +57,8 @@ testContract(
 
 testContract(
   "a page of large records ends before its count limit",
-  async ({ push, pull }) => {
-    await push({
+  async ({ pushItems, pull }) => {
+    await pushItems({
       notes: [1, 2, 3].map(() => createNoteItem({ text: "x".repeat(30_000) })),
     });
     const { notes, hasMore } = await pull({ limit: 10 });
@@ -68,10 +68,10 @@ testContract(
 
 testContract(
   "the unpackaged scope holds notes and features that have had a photo",
-  async ({ push, pull, uploadPhoto }) => {
+  async ({ pushItems, pull, uploadPhoto }) => {
     const photographed = createFeatureItem({ media: [await uploadPhoto()] });
     const note = createNoteItem();
-    await push({
+    await pushItems({
       features: [
         createFeatureItem(),
         photographed,
@@ -96,8 +96,8 @@ testContract("a pull with an unknown checkpoint gets 412", async ({ pull }) => {
 
 testContract(
   "a revision is missing if its sequence now belongs to another",
-  async ({ push, worker, projectId }) => {
-    const { checkpoint } = await push({ notes: [createNoteItem()] });
+  async ({ pushItems, worker, projectId }) => {
+    const { checkpoint } = await pushItems({ notes: [createNoteItem()] });
     const lostRevision = { sequence: 1, revisionId: randomUUID() };
     const { revisionIds } = await worker.apiClient.findMissingRevisions({
       projectId,

@@ -13,9 +13,9 @@ const listStatuses = ({ results }) => results.map(({ status }) => status);
 
 testContract(
   "invariant 5: each accepted mutation raises the version and the sequence by one",
-  async ({ push }) => {
+  async ({ pushItems }) => {
     const item = createFeatureItem();
-    const { results } = await push({
+    const { results } = await pushItems({
       features: [item, createFeatureItem(), createNextItem(item)],
     });
     assert.deepEqual(
@@ -97,7 +97,7 @@ testContract(
 
 testContract(
   "invariant 8: each malformed item gets its own 422",
-  async ({ push }) => {
+  async ({ pushItems }) => {
     const malformedItems = [
       null,
       "text",
@@ -111,7 +111,7 @@ testContract(
       }),
       createFeatureItem({ layerId: "unknown" }),
     ];
-    const response = await push({
+    const response = await pushItems({
       features: [createFeatureItem(), ...malformedItems, createFeatureItem()],
     });
     assert.deepEqual(listStatuses(response), [
@@ -122,9 +122,9 @@ testContract(
   },
 );
 
-testContract("a note cannot take a feature's id", async ({ push }) => {
+testContract("a note cannot take a feature's id", async ({ pushItems }) => {
   const feature = createFeatureItem();
-  const response = await push({
+  const response = await pushItems({
     features: [feature],
     notes: [createNoteItem({ id: feature.id, serverVersion: 1 })],
   });
@@ -133,9 +133,9 @@ testContract("a note cannot take a feature's id", async ({ push }) => {
 
 testContract(
   "more than 500 items are refused with the limit",
-  async ({ push }) => {
+  async ({ pushItems }) => {
     const notes = Array.from({ length: 501 }, () => createNoteItem());
-    await assert.rejects(push({ notes }), {
+    await assert.rejects(pushItems({ notes }), {
       status: 413,
       message: /limit is 500/,
     });
@@ -144,9 +144,9 @@ testContract(
 
 testContract(
   "an unknown checkpoint gets 412 and applies nothing",
-  async ({ push, pull }) => {
+  async ({ pushItems, pull }) => {
     const checkpoint = { sequence: 1, revisionId: randomUUID() };
-    await assert.rejects(push({ checkpoint, notes: [createNoteItem()] }), {
+    await assert.rejects(pushItems({ checkpoint, notes: [createNoteItem()] }), {
       status: 412,
       code: "unknownCheckpoint",
     });
@@ -189,9 +189,9 @@ testContract(
 
 testContract(
   "invariant 15: a worker cannot submit work in a colleague's name",
-  async ({ push, colleague }) => {
+  async ({ pushItems, colleague }) => {
     await assert.rejects(
-      push({ authorId: colleague.id, notes: [createNoteItem()] }),
+      pushItems({ authorId: colleague.id, notes: [createNoteItem()] }),
       { status: 403 },
     );
   },
@@ -199,8 +199,8 @@ testContract(
 
 testContract(
   "an office edit submitted in a worker's name gets 403",
-  async ({ push, editor, worker }) => {
-    const response = await push({
+  async ({ pushItems, editor, worker }) => {
+    const response = await pushItems({
       account: editor,
       authorId: worker.id,
       features: [createFeatureItem({ packageVersion: null })],

@@ -49,8 +49,8 @@ testContract(
   },
 );
 
-testContract("an area note needs a polygon", async ({ push }) => {
-  const { results } = await push({
+testContract("an area note needs a polygon", async ({ pushItems }) => {
+  const { results } = await pushItems({
     notes: [createNoteItem({ kind: "area", geometry: POINT })],
   });
   assert.equal(results[0].status, 422);
@@ -77,8 +77,8 @@ testContract(
   },
 );
 
-testContract("a worker's office edit gets 403", async ({ push }) => {
-  const { results } = await push({
+testContract("a worker's office edit gets 403", async ({ pushItems }) => {
+  const { results } = await pushItems({
     features: [createFeatureItem({ packageVersion: null })],
   });
   assert.equal(results[0].status, 403);
@@ -113,9 +113,9 @@ testContract(
 
 testContract(
   "invariant 11: a later schema does not reject an older package's edit",
-  async ({ push, publishPackage }) => {
+  async ({ pushItems, publishPackage }) => {
     await publishPackage(createManifest({ extraFields: [MATERIAL_FIELD] }));
-    const { results } = await push({
+    const { results } = await pushItems({
       features: [1, 2].map((packageVersion) =>
         createFeatureItem({ packageVersion }),
       ),

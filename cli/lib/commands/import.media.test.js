@@ -84,7 +84,7 @@ test("a deleted note leaves field-notes.gpkg", async (t) => {
 });
 
 test("a feature photo fills the attachment column only where it is empty", async (t) => {
-  function prepare(office) {
+  function addAttachmentColumn(office) {
     office.execute(
       "ALTER TABLE pipes ADD picture TEXT; UPDATE pipes SET picture = 'plan.jpg' WHERE name = 'P-2'",
     );
@@ -93,7 +93,7 @@ test("a feature photo fills the attachment column only where it is empty", async
     );
   }
   const { office, device } = await createPublishedOffice(t, backend, {
-    prepare,
+    prepare: addAttachmentColumn,
   });
   await photographPipe(device, "P-1");
   await photographPipe(device, "P-2");

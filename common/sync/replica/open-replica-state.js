@@ -1,7 +1,7 @@
 import { dequal } from "dequal/lite";
 import { listEntryMedia } from "./entry-transitions.js";
 
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 const METADATA_KEY = "metadata";
 const ENTRY_KEY_PREFIX = "record:";

@@ -103,7 +103,7 @@ function rollBackJournals({ files, projectDirectory, tables }) {
     path.resolve(projectDirectory, table.path),
   );
   for (const filePath of filePaths.filter(existsSync))
-    files.getFile(filePath).execute("PRAGMA schema_version");
+    files.getFile(filePath).executeSql("PRAGMA schema_version");
 }
 
 async function openTables({ files, publication, project, context }) {

@@ -17,7 +17,7 @@ export function openGeoPackageFiles({ isDryRun }) {
     if (!filesByPath.has(filePath)) {
       const file = createFile({ filePath, database: open(filePath) });
       filesByPath.set(filePath, file);
-      if (isDryRun) file.execute("BEGIN IMMEDIATE");
+      if (isDryRun) file.executeSql("BEGIN IMMEDIATE");
     }
     return filesByPath.get(filePath);
   }
@@ -44,7 +44,7 @@ export function openGeoPackageFiles({ isDryRun }) {
 }
 
 function createFile({ filePath, database }) {
-  function execute(statement) {
+  function executeSql(statement) {
     try {
       database.exec(statement);
     } catch (error) {
@@ -61,10 +61,10 @@ function createFile({ filePath, database }) {
   /** Inside another transaction, `work` becomes part of it. */
   async function runTransaction(work) {
     if (database.isTransaction) return work();
-    execute("BEGIN IMMEDIATE");
+    executeSql("BEGIN IMMEDIATE");
     try {
       const result = await work();
-      execute("COMMIT");
+      executeSql("COMMIT");
       return result;
     } finally {
       if (database.isTransaction) database.exec("ROLLBACK");
@@ -72,6 +72,6 @@ function createFile({ filePath, database }) {
   }
 
   // Random ids touch index pages all over the file. A negative size is in KiB.
-  execute("PRAGMA cache_size = -131072");
-  return { database, execute, runTransaction };
+  executeSql("PRAGMA cache_size = -131072");
+  return { database, executeSql, runTransaction };
 }
