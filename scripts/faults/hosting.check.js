@@ -50,3 +50,20 @@ test("behind a proxy, a forged X-Forwarded-For does not reset the login limit", 
     [429, 401],
   );
 });
+
+test(
+  "SIGTERM to npm run backend:start reaches the server",
+  { timeout: 60_000 },
+  async (t) => {
+    const { instance, close } = await createDeployment({
+      commandLine: ["npm", "run", "backend:start"],
+      environment: {
+        PATH: process.env.PATH,
+        npm_config_update_notifier: "false",
+      },
+    });
+    t.after(close);
+    await instance.stopProcess("SIGTERM");
+    assert.match(instance.logLines.join(), /draining requests/);
+  },
+);
