@@ -1,6 +1,6 @@
-const SEMI_MAJOR_AXIS_METERS = 6_378_137;
+import { RADIANS_PER_DEGREE, SEMI_MAJOR_AXIS_METERS } from "../map/mercator.js";
+
 const ECCENTRICITY_SQUARED = 0.00669437999014;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function listParts(geometry, singleType) {
   if (geometry?.type === singleType) return [geometry.coordinates];

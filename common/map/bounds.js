@@ -54,6 +54,16 @@ export function intersectsBounds(bounds, otherBounds) {
   );
 }
 
+/** Returns the overlap of two intersecting bounds. */
+export function getBoundsIntersection(bounds, otherBounds) {
+  return [
+    Math.max(bounds[0], otherBounds[0]),
+    Math.max(bounds[1], otherBounds[1]),
+    Math.min(bounds[2], otherBounds[2]),
+    Math.min(bounds[3], otherBounds[3]),
+  ];
+}
+
 /** Tells whether `innerBounds` lies wholly in `outerBounds`. */
 export function containsBounds(outerBounds, innerBounds) {
   return (

@@ -4,10 +4,10 @@ import {
   createSquareRing,
   getGridPosition,
 } from "../../test-support/package/package-inputs.js";
-import { isPositionInRing } from "../validation/ring-intersections.js";
 import { createLabelAnchors } from "./create-label-anchors.js";
 import { unprojectPoint } from "./mercator.js";
 import { projectGeometry } from "./project-geometry.js";
+import { isPointInRings } from "./ring-crossings.js";
 
 const POINT = { type: "Point", coordinates: [8, 48] };
 
@@ -37,7 +37,7 @@ test("anchors a polygon outside its central hole", () => {
     geometry: { type: "Polygon", coordinates },
   });
   assert.deepEqual(
-    coordinates.map((ring) => isPositionInRing(unprojectPoint(point), ring)),
+    coordinates.map((ring) => isPointInRings(unprojectPoint(point), [ring])),
     [true, false],
   );
 });

@@ -1,3 +1,5 @@
+import { RADIANS_PER_DEGREE } from "./mercator.js";
+
 const STAR_INNER_RADIUS = 0.382;
 
 function createRegularPolygon(radii) {
@@ -40,8 +42,8 @@ export function isOpenMarker(shape) {
  * @param {number} [options.rotationDegrees] Clockwise.
  */
 export function getMarkerCommands({ shape, size, rotationDegrees = 0 }) {
-  const cosine = Math.cos((rotationDegrees * Math.PI) / 180);
-  const sine = Math.sin((rotationDegrees * Math.PI) / 180);
+  const cosine = Math.cos(rotationDegrees * RADIANS_PER_DEGREE);
+  const sine = Math.sin(rotationDegrees * RADIANS_PER_DEGREE);
   const formatLength = (value) => Number(((value * size) / 2).toFixed(1));
   const formatVector = (x, y) =>
     `${formatLength(x * cosine - y * sine)} ${formatLength(x * sine + y * cosine)}`;

@@ -1,11 +1,16 @@
 /** The side of one tile, and so of the whole world at zoom 0. */
 export const TILE_SIZE_DP = 256;
 
+/** The equatorial radius of WGS 84. */
+export const SEMI_MAJOR_AXIS_METERS = 6_378_137;
+
+/** The factor from degrees to radians. */
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 /** The length of the equator in Web Mercator. */
-export const WORLD_SIZE_METERS = 2 * Math.PI * 6_378_137;
+export const WORLD_SIZE_METERS = 2 * Math.PI * SEMI_MAJOR_AXIS_METERS;
 
 const MAX_LATITUDE = 85.0511287798066;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /**
  * Projects a position to a world point: Web Mercator scaled to the unit square, with y down.

@@ -18,3 +18,14 @@ export function getRingCrossings(rings, y) {
   }
   return crossings.sort((left, right) => left - right);
 }
+
+/**
+ * Tells whether `point` is inside `rings`, by the even-odd rule.
+ *
+ * @param {number[]} point
+ * @param {number[][][]} rings Closed rings of one polygon.
+ */
+export function isPointInRings(point, rings) {
+  const crossings = getRingCrossings(rings, point[1]);
+  return crossings.filter((x) => x > point[0]).length % 2 === 1;
+}

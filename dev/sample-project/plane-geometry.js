@@ -54,7 +54,7 @@ export function getLineLength(line) {
 }
 
 /** Returns the point `distance` meters along `line`, or its nearer end. */
-export function getPointAlong(line, distance) {
+function getPointAlong(line, distance) {
   let remaining = Math.max(distance, 0);
   for (let index = 1; index < line.length; index += 1) {
     const segmentLength = getDistance(line[index - 1], line[index]);
@@ -85,10 +85,10 @@ export function getPointBeside(line, distance, offset) {
 function hasSeparatingEdge(ring, otherRing) {
   return ring.some((start, index) => {
     const end = ring[(index + 1) % ring.length];
-    const project = ([x, y]) =>
+    const projectPoint = ([x, y]) =>
       (x * (end[1] - start[1]) - y * (end[0] - start[0])) /
       getDistance(start, end);
-    const [own, other] = [ring.map(project), otherRing.map(project)];
+    const [own, other] = [ring.map(projectPoint), otherRing.map(projectPoint)];
     return (
       Math.min(
         Math.max(...own) - Math.min(...other),

@@ -33,7 +33,7 @@ function createProjection({ gdal, sourceCrs, targetCrs, logLines }) {
   const handle = gdal.captureLog(logLines, () =>
     withSpatialReference(gdal, sourceCrs, (source) =>
       withSpatialReference(gdal, targetCrs, (target) =>
-        gdal.call("OCTNewCoordinateTransformation", source, target),
+        gdal.callFunction("OCTNewCoordinateTransformation", source, target),
       ),
     ),
   );

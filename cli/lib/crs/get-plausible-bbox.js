@@ -23,7 +23,7 @@ async function readWkt2(epsgCrs) {
   try {
     return describeRaster(gdal, { source }).coordinateSystem.wkt;
   } finally {
-    gdal.call("GDALClose", source);
+    gdal.callFunction("GDALClose", source);
   }
 }
 

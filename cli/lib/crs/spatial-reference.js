@@ -16,12 +16,12 @@ const CRS_PATTERN = /^\s*(\w+:[\w.:+]+\s*$|\+proj=|\w+\s*\[)/;
  * @throws {CommandError} If `crs` is unknown.
  */
 export function withSpatialReference(gdal, crs, operation) {
-  const handle = gdal.call("OSRNewSpatialReference", "");
+  const handle = gdal.callFunction("OSRNewSpatialReference", "");
   try {
     const isKnown =
       CRS_PATTERN.test(crs) &&
       gdal.withPointerList([crs], (list) =>
-        gdal.call(
+        gdal.callFunction(
           "OSRSetFromUserInput",
           handle,
           gdal.module.getValue(list, "*"),
@@ -31,10 +31,14 @@ export function withSpatialReference(gdal, crs, operation) {
       throw new CommandError(
         `"${getCrsName(crs)}" is not a known coordinate reference system`,
       );
-    gdal.call("OSRSetAxisMappingStrategy", handle, TRADITIONAL_AXIS_ORDER);
+    gdal.callFunction(
+      "OSRSetAxisMappingStrategy",
+      handle,
+      TRADITIONAL_AXIS_ORDER,
+    );
     return operation(handle);
   } finally {
-    gdal.call("OSRDestroySpatialReference", handle);
+    gdal.callFunction("OSRDestroySpatialReference", handle);
   }
 }
 
@@ -47,7 +51,7 @@ export async function getCrsWkt(crs) {
   const gdal = await loadGdal();
   return withSpatialReference(gdal, crs, (handle) =>
     gdal.withPointerList([], (resultPointer) => {
-      gdal.call("OSRExportToWkt", handle, resultPointer);
+      gdal.callFunction("OSRExportToWkt", handle, resultPointer);
       const textPointer = gdal.module.getValue(resultPointer, "*");
       const wkt = gdal.module.UTF8ToString(textPointer);
       gdal.module._free(textPointer);

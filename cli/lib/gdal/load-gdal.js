@@ -29,7 +29,6 @@ async function initializeModule(onLogLine) {
     errorHandler: onLogLine,
     env: {
       // PROJ names its coordinate operation and its missing grids only in its debug log.
-
       PROJ_DEBUG: "2",
       CPL_DEBUG: "PROJ",
 
@@ -61,7 +60,7 @@ async function initializeGdal() {
   const mountPoints = new Map();
 
   /** Calls a C function. Strings are copied to the heap; numbers are pointers or integers. */
-  function call(name, ...args) {
+  function callFunction(name, ...args) {
     return module.ccall(
       name,
       "number",
@@ -78,15 +77,15 @@ async function initializeGdal() {
 
   return {
     module,
-    call,
+    callFunction,
     restoreHostPaths,
 
     /** Calls a C function that returns a handle, and throws GdalError for NULL. */
     createHandle(name, ...args) {
-      call("CPLErrorReset");
-      const handle = call(name, ...args);
+      callFunction("CPLErrorReset");
+      const handle = callFunction(name, ...args);
       if (handle) return handle;
-      const message = module.UTF8ToString(call("CPLGetLastErrorMsg"));
+      const message = module.UTF8ToString(callFunction("CPLGetLastErrorMsg"));
       throw new GdalError(restoreHostPaths(message) || `${name} failed`);
     },
 

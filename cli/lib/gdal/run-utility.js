@@ -37,7 +37,7 @@ export function withVectorDataset(gdal, options, operation) {
   try {
     return operation(dataset);
   } finally {
-    gdal.call("GDALClose", dataset);
+    gdal.callFunction("GDALClose", dataset);
   }
 }
 
@@ -48,7 +48,7 @@ function withOptions(gdal, { typeName, args }, operation) {
   try {
     return operation(options);
   } finally {
-    gdal.call(`${typeName}Free`, options);
+    gdal.callFunction(`${typeName}Free`, options);
   }
 }
 
@@ -70,7 +70,7 @@ export function translateVector(gdal, { source, outputPath, args }) {
         ),
       ),
   );
-  gdal.call("GDALClose", output);
+  gdal.callFunction("GDALClose", output);
 }
 
 /** Runs gdal_translate on the open dataset `source`, and returns the open output. */

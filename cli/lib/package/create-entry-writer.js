@@ -24,7 +24,7 @@ export function createEntryWriter({ name, path, onAppend }) {
   let flushedLength = 0;
   let byteLength = 0;
 
-  function flush() {
+  function flushBlocks() {
     if (pendingBlocks.length === 0) return;
     writeFileSync(fileDescriptor, Buffer.concat(pendingBlocks));
     pendingBlocks = [];
@@ -36,7 +36,7 @@ export function createEntryWriter({ name, path, onAppend }) {
     path,
     fileDescriptor,
     segmentOffsets,
-    flush,
+    flushBlocks,
 
     /** Appends a block, which must not change afterwards, and returns its `[offset, length]`. */
     append(block) {
@@ -49,7 +49,7 @@ export function createEntryWriter({ name, path, onAppend }) {
       const offset = byteLength;
       byteLength += bytes.length;
       pendingBlocks.push(bytes);
-      if (byteLength - flushedLength >= BUFFER_BYTES) flush();
+      if (byteLength - flushedLength >= BUFFER_BYTES) flushBlocks();
       if (
         byteLength - segmentOffsets.at(-1) >= MIN_SEGMENT_BYTES &&
         crc32(bytes) % MEAN_EXTRA_SEGMENT_BYTES < bytes.length
@@ -60,7 +60,7 @@ export function createEntryWriter({ name, path, onAppend }) {
     },
 
     readBytes(offset, length) {
-      if (offset + length > flushedLength) flush();
+      if (offset + length > flushedLength) flushBlocks();
       return readFileRange(fileDescriptor, offset, length);
     },
 

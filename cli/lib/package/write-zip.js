@@ -68,7 +68,7 @@ export async function writeZip({ path, entries }) {
   const zipFile = new yazl.ZipFile();
   zipFile.on("error", (error) => zipFile.outputStream.destroy(error));
   for (const entry of entries) {
-    entry.flush();
+    entry.flushBlocks();
     zipFile.addFile(entry.path, entry.name, ENTRY_OPTIONS);
   }
   zipFile.end();

@@ -7,6 +7,7 @@ import { validateAttributes } from "@fieldpeg/common/validation/validate-attribu
 
 import { buildAndInspect } from "../../../test-support/run-fieldpeg.js";
 import {
+  createConvertedTrees,
   createDataProject,
   createPoint,
   findFeature,
@@ -14,6 +15,7 @@ import {
   TREES,
   writeGeoPackage,
 } from "../../../test-support/sources/source-files.js";
+import { loadProject } from "./load-project.js";
 import { openDatabase } from "../geopackage/open-database.js";
 
 const LINE = {
@@ -254,4 +256,20 @@ test("automatic categories leave out the values of rows that are not exported", 
       .map(({ label }) => label),
     ["Tilia"],
   );
+});
+
+test("shows which file is being converted", async (t) => {
+  const events = [];
+  const project = await loadProject({
+    projectDirectory: await createConvertedTrees(t, "trees.shp"),
+    settings: { sources: [{ path: "trees.shp" }] },
+    output: {
+      startProgress({ label }) {
+        events.push(label);
+        return { stop: () => events.push("stop") };
+      },
+    },
+  });
+  project.close();
+  assert.deepEqual(events, ["Reading trees.shp", "stop"]);
 });

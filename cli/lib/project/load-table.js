@@ -166,8 +166,7 @@ export async function openTable({
  */
 
 /**
- * Returns `table` with `readRow(row)`, `readFeatures()` and the `definition`
- * from which `loadStandaloneTable` can load it again.
+ * Returns `table` with its readers, and the `definition` from which a row reader can be created again.
  *
  * @param {object} table
  * @param {ExportRules} rules
@@ -183,21 +182,15 @@ export function applyExportRules(
   },
 ) {
   const readRow = createRowReader(table, { fields, exportFilter, exportArea });
-  const { recordLayerId, tableName, transformer } = table;
   return {
     ...table,
     fields,
     renames,
     isEditable,
     definition: {
-      recordLayerId,
-      tableName,
-      crs: transformer?.crs ?? null,
-      fields,
+      crs: table.transformer?.crs ?? null,
       exportFilter,
       exportArea,
-      renames,
-      isEditable,
     },
     readRow,
     readFeatures: () => iterateFeatures(table, readRow),
@@ -211,24 +204,4 @@ export function applyExportRules(
         exportArea,
       }),
   };
-}
-
-/**
- * Loads a table without its project.
- *
- * @param {object} options Those of `openTable`, and a table's `definition`.
- *   Without `fields`, every column is exported.
- */
-export async function loadStandaloneTable(options) {
-  const table = await openTable(options);
-  const fields =
-    options.fields?.filter((field) =>
-      table.columns.some(({ name }) => name === field.name),
-    ) ??
-    table.columns
-      .filter(
-        ({ name }) => name !== table.primaryKey && name !== ID_COLUMN_NAME,
-      )
-      .map(createPlainField);
-  return applyExportRules(table, { ...options, fields });
 }

@@ -39,7 +39,7 @@ async function writeRaster(t, fileName, args = []) {
     drivers: ["PNG"],
   });
   const filePath = path.join(directory, fileName);
-  gdal.call(
+  gdal.callFunction(
     "GDALClose",
     translateRaster(gdal, {
       source,
@@ -47,7 +47,7 @@ async function writeRaster(t, fileName, args = []) {
       args: ["-a_srs", "EPSG:25832", ...args],
     }),
   );
-  gdal.call("GDALClose", source);
+  gdal.callFunction("GDALClose", source);
   return filePath;
 }
 

@@ -1,4 +1,7 @@
-import { intersectsBounds } from "@fieldpeg/common/map/bounds.js";
+import {
+  getBoundsIntersection,
+  intersectsBounds,
+} from "@fieldpeg/common/map/bounds.js";
 import {
   projectBbox,
   WORLD_SIZE_METERS,
@@ -91,7 +94,7 @@ function findBbox(gdal, source) {
     args: ["-of", "VRT", "-t_srs", WGS84],
   });
   const { size, geoTransform } = describeRaster(gdal, { source: warped });
-  gdal.call("GDALClose", warped);
+  gdal.callFunction("GDALClose", warped);
   const [west, pixelWidth, , north, , pixelHeight] = geoTransform;
   return [
     west,
@@ -111,7 +114,7 @@ function warpTile(gdal, source, { zoom, x, y }) {
     ...["-ts", TILE_PIXELS, TILE_PIXELS],
   ];
   const tile = warpRaster(gdal, { source, outputPath: "", args });
-  gdal.call(
+  gdal.callFunction(
     "GDALClose",
     translateRaster(gdal, {
       source: tile,
@@ -119,7 +122,7 @@ function warpTile(gdal, source, { zoom, x, y }) {
       args: ["-of", "ENVI", "-co", "INTERLEAVE=BIP"],
     }),
   );
-  gdal.call("GDALClose", tile);
+  gdal.callFunction("GDALClose", tile);
   return gdal.module.FS.readFile(PIXEL_FILE_PATH);
 }
 
@@ -159,7 +162,7 @@ export async function openWarpedRaster({
     openOptions,
     createTemporaryPath,
   });
-  onClose(() => gdal.call("GDALClose", original));
+  onClose(() => gdal.callFunction("GDALClose", original));
 
   const {
     bands,
@@ -196,7 +199,7 @@ export async function openWarpedRaster({
     outputPath: "",
     args,
   });
-  onClose(() => gdal.call("GDALClose", source));
+  onClose(() => gdal.callFunction("GDALClose", source));
 
   const rasterBbox = findBbox(gdal, source);
   const [minX, , maxX] = projectBbox(rasterBbox);
@@ -210,9 +213,7 @@ export async function openWarpedRaster({
   if (!intersectsBounds(rasterBbox, exportArea))
     return { tileCount: 0, attribution, readTiles: () => [] };
 
-  const bbox = rasterBbox.map((ordinate, index) =>
-    (index < 2 ? Math.max : Math.min)(ordinate, exportArea[index]),
-  );
+  const bbox = getBoundsIntersection(rasterBbox, exportArea);
   const { tileCount } = getTileRange(bbox, zoom);
   if (tileCount > MAX_TILE_COUNT) {
     throw createSourceError(

@@ -19,13 +19,13 @@ function convertInput({ gdal, input, outputPath, filePath }) {
   withVectorDataset(gdal, { ...input, drivers: [input.driver] }, (source) => {
     for (
       let index = 0;
-      index < gdal.call("GDALDatasetGetLayerCount", source);
+      index < gdal.callFunction("GDALDatasetGetLayerCount", source);
       index += 1
     ) {
       checkFeatureCount(
-        gdal.call(
+        gdal.callFunction(
           "OGR_L_GetFeatureCount",
-          gdal.call("GDALDatasetGetLayer", source, index),
+          gdal.callFunction("GDALDatasetGetLayer", source, index),
           0,
         ),
         filePath,
@@ -116,8 +116,8 @@ export async function convertToGeoPackage({ outputPath, ...options }) {
   const inputs = listConversionInputs({ ...options, gdal });
   if (inputs.length === 0)
     throw createSourceError(filePath, "holds no layers.");
-  gdal.call("CPLSetConfigOption", "DXF_ENCODING", encoding ?? 0);
-  gdal.call("CPLSetConfigOption", "OGR_SQLITE_SYNCHRONOUS", "OFF");
+  gdal.callFunction("CPLSetConfigOption", "DXF_ENCODING", encoding ?? 0);
+  gdal.callFunction("CPLSetConfigOption", "OGR_SQLITE_SYNCHRONOUS", "OFF");
 
   for (const input of inputs) {
     const warnings = collectWarnings(gdal, () =>

@@ -1,4 +1,7 @@
-import { TILE_SIZE_DP } from "@fieldpeg/common/map/mercator.js";
+import {
+  RADIANS_PER_DEGREE,
+  TILE_SIZE_DP,
+} from "@fieldpeg/common/map/mercator.js";
 
 // These functions also run on the UI thread. A worklet is not hoisted, so each is declared before
 // those that call it. A screen offset is `[x, y]` in dp from the middle of the viewport.
@@ -19,8 +22,8 @@ function clampValue(value, min, max) {
 /** Rotates a vector clockwise on screen. */
 export function rotateVector(x, y, degrees) {
   "worklet";
-  const cosine = Math.cos((degrees * Math.PI) / 180);
-  const sine = Math.sin((degrees * Math.PI) / 180);
+  const cosine = Math.cos(degrees * RADIANS_PER_DEGREE);
+  const sine = Math.sin(degrees * RADIANS_PER_DEGREE);
   return [x * cosine - y * sine, x * sine + y * cosine];
 }
 

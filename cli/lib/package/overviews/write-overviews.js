@@ -172,7 +172,7 @@ export async function writeOverviews({
   });
   if (tiles.length === 0) return [];
 
-  entry.flush();
+  entry.flushBlocks();
   const { geometryType, style, opacity } = layer;
   const threadCount = Math.min(
     availableParallelism(),

@@ -43,13 +43,13 @@ function inferNumberColumn(values, separators, resolveSeparator) {
     ? resolveSeparator(ambiguousValue)
     : separators[0];
   if (!separator) return { type: "String", ambiguousValue };
-  const parse = (value) =>
+  const parseValue = (value) =>
     value.replace(GROUP_SEPARATOR_PATTERNS[separator], "").replace(",", ".");
   return {
-    type: values.some((value) => /[.e]/i.test(parse(value)))
+    type: values.some((value) => /[.e]/i.test(parseValue(value)))
       ? "Real"
       : "Integer64",
-    parse,
+    parseValue,
   };
 }
 
@@ -58,7 +58,10 @@ function inferDateColumn(values) {
     values.every((value) => parseDate(value, pattern)),
   );
   if (patterns.length === 1)
-    return { type: "Date", parse: (value) => parseDate(value, patterns[0]) };
+    return {
+      type: "Date",
+      parseValue: (value) => parseDate(value, patterns[0]),
+    };
   return {
     type: "String",
     ambiguousValue: patterns.length > 1 ? values[0] : undefined,
@@ -72,7 +75,7 @@ function inferColumn(values, separators, resolveSeparator) {
   if (values.every((value) => /^(true|false)$/i.test(value))) {
     return {
       type: "Integer(Boolean)",
-      parse: (value) => (/^true$/i.test(value) ? "1" : "0"),
+      parseValue: (value) => (/^true$/i.test(value) ? "1" : "0"),
     };
   }
   return inferDateColumn(values);
@@ -107,7 +110,7 @@ export function inferColumns({ columns, delimiter }) {
   }
 
   return valueLists.map((values, index) => {
-    const { parse, ...column } = inferColumn(
+    const { parseValue, ...column } = inferColumn(
       values,
       separatorLists[index],
       resolveSeparator,
@@ -115,7 +118,7 @@ export function inferColumns({ columns, delimiter }) {
     return {
       ...column,
       normalizeCell: (cell) =>
-        parse && cell.trim() ? parse(cleanCell(cell)) : cell.trim(),
+        parseValue && cell.trim() ? parseValue(cleanCell(cell)) : cell.trim(),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { getGeometryParts } from "@fieldpeg/common/map/geometry-parts.js";
 import { projectPosition } from "@fieldpeg/common/map/mercator.js";
-import { getRingCrossings } from "@fieldpeg/common/map/ring-crossings.js";
+import { isPointInRings } from "@fieldpeg/common/map/ring-crossings.js";
 
 function getSegmentDistance(point, start, end) {
   const deltaX = end[0] - start[0];
@@ -16,13 +16,6 @@ function getSegmentDistance(point, start, end) {
   return Math.hypot(offsetX - fraction * deltaX, offsetY - fraction * deltaY);
 }
 
-function containsPoint(rings, point) {
-  return (
-    getRingCrossings(rings, point[1]).filter((x) => x < point[0]).length % 2 ===
-    1
-  );
-}
-
 /**
  * Returns the distance on the map from a world point to a GeoJSON geometry, in world units.
  * It is 0 inside a polygon, and Infinity for a null or empty geometry.
@@ -34,7 +27,7 @@ export function getGeometryDistance(geometry, point) {
   let distance = Infinity;
   for (const part of geometry ? getGeometryParts(geometry) : []) {
     const paths = part.map((path) => path.map(projectPosition));
-    if (geometry.type.endsWith("Polygon") && containsPoint(paths, point))
+    if (geometry.type.endsWith("Polygon") && isPointInRings(point, paths))
       return 0;
     for (const path of paths) {
       for (let index = 0; index < path.length; index++) {

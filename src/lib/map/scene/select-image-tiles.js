@@ -1,4 +1,7 @@
-import { intersectsBounds } from "@fieldpeg/common/map/bounds.js";
+import {
+  getBoundsIntersection,
+  intersectsBounds,
+} from "@fieldpeg/common/map/bounds.js";
 import {
   getAncestorTile,
   getTileKey,
@@ -9,12 +12,6 @@ import {
 const MAX_OVERZOOM = 10;
 // Up to this, enlarging a level is better than four times as many tiles of the next.
 const MAX_PREFERRED_OVERZOOM = 0.25;
-
-function getIntersection(bounds, otherBounds) {
-  return bounds.map((value, index) =>
-    (index < 2 ? Math.max : Math.min)(value, otherBounds[index]),
-  );
-}
 
 /** Returns the level for `zoom`, or the nearest that exists, followed by the coarser ones. */
 function listLevelsFrom(reader, zoom) {
@@ -82,7 +79,7 @@ function selectOverviewTiles({ reader }, { frame, maxTileCount }) {
     const tiles = reader.findImageTiles({ zoom, bounds: frame.bounds });
     const keys = new Set(tiles.map(getTileKey));
     const cells = listTiles({
-      bounds: getIntersection(frame.bounds, layerBounds),
+      bounds: getBoundsIntersection(frame.bounds, layerBounds),
       zoom,
     });
     if (!cells.every((cell) => keys.has(getTileKey(cell)))) continue;
