@@ -14,7 +14,7 @@ import { ExpressionError } from "./tokenize-expression.js";
  * @property {Map<string, string>} [virtualFields] Expression texts by field name.
  * @property {(fieldName: string) => object[] | undefined} [getKeyListEntries]
  * @property {boolean} [isLookup] The fields are those of a key list entry, and not of the form.
- * @property {boolean} [isSql] A data provider's filter, in which LIKE ignores case.
+ * @property {boolean} [isSqlite] An SQLite filter, in which LIKE ignores case.
  */
 
 const MAX_NODE_COUNT = 50_000;
@@ -180,7 +180,7 @@ function resolveNode(node, state, depth) {
       );
     case "like":
       return createNode(
-        state.scope.isSql ? "ilike" : "like",
+        state.scope.isSqlite ? "ilike" : "like",
         operands.map(resolveOperand),
       );
     default:

@@ -108,9 +108,9 @@ test("uuid() has braces", () => {
   assert.equal(evaluateText("uuid()"), "{1-2}");
 });
 
-test("LIKE ignores case in a data provider's filter", () => {
+test("LIKE ignores case in an SQLite filter", () => {
   assert.equal(
-    evaluateText("name LIKE 'old%'", { ...SCOPE, isSql: true }),
+    evaluateText("name LIKE 'old%'", { ...SCOPE, isSqlite: true }),
     true,
   );
 });

@@ -1,11 +1,9 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-import { translateExpression } from "../expressions/translate-expression.js";
-import { describeTable } from "../geopackage/describe-table.js";
 import { toSettingsPath } from "../settings/settings-file.js";
 import { getDatasetFormat } from "../sources/create-dataset-cache.js";
-import { convertReadError } from "../sources/source-error.js";
+import { translateSubset } from "./translate-subset.js";
 
 function createFailure(message) {
   return { ok: false, message };
@@ -14,7 +12,9 @@ function createFailure(message) {
 function findEntry(dataset, { kind, location }) {
   const entries = dataset.entries.filter((entry) => entry.kind === kind);
   const namedEntry = entries.find(
-    ({ name }) => name.toLowerCase() === location.tableName?.toLowerCase(),
+    ({ name }) =>
+      name === location.memberName ||
+      name.toLowerCase() === location.tableName?.toLowerCase(),
   );
   // In single-layer formats, each reader makes up its own layer name.
   const isSingleLayer =
@@ -26,17 +26,6 @@ function findEntry(dataset, { kind, location }) {
       ? entries[location.tableIndex ?? 0]
       : undefined)
   );
-}
-
-function translateSubset({ dataset, tableName, subset }) {
-  try {
-    const fieldNames = describeTable(dataset.database, tableName).columns.map(
-      ({ name }) => name,
-    );
-    return translateExpression(subset, { fieldNames, isSql: true });
-  } catch (error) {
-    throw convertReadError(dataset.filePath, error);
-  }
 }
 
 /**
@@ -68,6 +57,8 @@ export async function openLayerData({ qgisLayer, source, context }) {
     return createFailure(`its file ${fileName} was not found`);
   if (!getDatasetFormat(filePath))
     return createFailure(`the format of ${fileName} is not supported`);
+  if (location.hasHeader === false)
+    return createFailure(`${fileName} has no header row`);
 
   // QGIS applies a layer's encoding only to formats that do not define their own.
   const encoding = /\.(shp|zip|csv|dxf)$/i.test(filePath)
@@ -78,6 +69,13 @@ export async function openLayerData({ qgisLayer, source, context }) {
     encoding,
     ...location.csvOptions,
   });
+  const hasOtherGeometryColumns = ["xField", "yField", "wktField"].some(
+    (name) => dataset.options?.[name] !== location.csvOptions?.[name],
+  );
+  if (dataset.format === "converted" && hasOtherGeometryColumns)
+    return createFailure(
+      `another layer reads ${fileName} with other coordinate columns`,
+    );
   const tableName = findEntry(dataset, qgisLayer)?.name;
   if (tableName === undefined)
     return createFailure(
@@ -90,7 +88,7 @@ export async function openLayerData({ qgisLayer, source, context }) {
   const result = translateSubset({
     dataset,
     tableName,
-    subset: location.subset,
+    qgisLayer,
   });
   return result.ok
     ? { ok: true, dataset, tableName, filter: result.expression }

@@ -5,6 +5,8 @@ import { unescape } from "node:querystring";
  * @typedef {object} DataLocation
  * @property {string} filePath
  * @property {string} [tableName]
+ * @property {string} [memberName] The path in a ZIP archive, without its extension.
+ * @property {boolean} [hasHeader] False for a CSV file without a header row.
  * @property {number} [tableIndex]
  * @property {string} [subset] An SQL condition.
  * @property {object} [csvOptions] As in a source of fieldpeg.json.
@@ -22,6 +24,7 @@ function parseOgrSource(text) {
     filePath: archivePath ?? fileText,
     tableName:
       parameters.layername ?? (memberPath && path.posix.parse(memberPath).name),
+    memberName: memberPath?.replace(/\.\w+$/, ""),
     tableIndex: Number(parameters.layerid ?? 0),
     subset: subset?.replace(/\|geometrytype=\w+$/, ""),
   };
@@ -48,13 +51,14 @@ function parseQuery(query) {
 
 function parseDelimitedTextSource(text) {
   const [url, query = ""] = text.split(/\?(.*)/s);
-  const { subset, xField, yField, wktField, encoding } = Object.fromEntries(
-    parseQuery(query),
-  );
+  const { subset, xField, yField, wktField, encoding, geomType, useHeader } =
+    Object.fromEntries(parseQuery(query));
   return {
     filePath: parseFileUrl(url),
     subset,
+    hasHeader: !/^no$/i.test(useHeader),
     csvOptions: {
+      hasGeometry: geomType !== "none",
       xField,
       yField,
       wktField,

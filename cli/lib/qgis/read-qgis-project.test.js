@@ -206,3 +206,52 @@ test("reads QFieldSync's locks", async (t) => {
     attributes: false,
   });
 });
+
+function buildCsvLayers(t, queries) {
+  return buildQgisProject(t, {
+    layers: queries.map((query, index) => ({
+      name: `csv${index}`,
+      provider: "delimitedtext",
+      source: `file:./a.csv?${query}`,
+    })),
+    files: { "a.csv": "lon,lat,end_lon,end_lat\n8,48,9,49" },
+  });
+}
+
+test("a CSV layer without geometry ignores its coordinate columns", async (t) => {
+  const { layers } = await buildCsvLayers(t, ["geomType=none"]);
+  assert.equal(layers.csv0.geometryType, "none");
+});
+
+test("a CSV layer without a header row is reported as not exported", async (t) => {
+  const { report } = await buildCsvLayers(t, ["geomType=none", "useHeader=No"]);
+  assert.match(report, /csv1: Not exported: a\.csv has no header row/);
+});
+
+test("a CSV layer is not drawn at the coordinates of another", async (t) => {
+  const { report } = await buildCsvLayers(t, [
+    "xField=lon&yField=lat",
+    "xField=end_lon&yField=end_lat",
+  ]);
+  assert.match(report, /csv1: Not exported: .*other coordinate columns/);
+});
+
+for (const [subset, expectedCount] of [
+  ["name = 'oak'", 1],
+  ["name <> 'oak'", 0],
+  ["name NOT IN ('OAK', 'LIME')", 0],
+  ["name LIKE 'o%'", 0],
+  ["planted BETWEEN '2024/01/01' AND '2024/12/31'", 1],
+]) {
+  test(`the OGR SQL filter ${subset} keeps ${expectedCount} of 1 rows`, async (t) => {
+    const properties = { name: "Oak", planted: "2024-02-03" };
+    const { layers } = await buildQgisProject(t, {
+      layers: [{ source: `./a.geojson|subset=${subset}` }],
+      files: { "a.geojson": { type: "Feature", geometry: null, properties } },
+    });
+    assert.deepEqual(
+      [layers.trees.offline, layers.trees.featureCount],
+      [true, expectedCount],
+    );
+  });
+}

@@ -10,7 +10,6 @@ import {
   createConvertedTrees,
   createDirectory,
   createGeoJson,
-  createPoint,
   findFeature,
   listValues,
 } from "../../../test-support/sources/source-files.js";
@@ -80,9 +79,9 @@ test("reads a Shapefile in a subdirectory of a ZIP", async (t) => {
   assert.deepEqual(listValues(layers.trees, "name"), TREE_NAMES);
 });
 
-test("numbers the Shapefiles of one name in a ZIP", async (t) => {
+test("adds the directory to Shapefiles of one name in a ZIP", async (t) => {
   const { layers } = await buildZippedShapefiles(t, ["north", "south"]);
-  assert.deepEqual(Object.keys(layers), ["trees", "trees (2)"]);
+  assert.deepEqual(Object.keys(layers), ["north/trees", "south/trees"]);
 });
 
 async function buildPlacemark(t, xml) {

@@ -11,6 +11,7 @@ import { convertReadError, createSourceError } from "./source-error.js";
  * @typedef {object} Dataset
  * @property {string} filePath
  * @property {"geopackage" | "converted" | "mbtiles" | "image"} format
+ * @property {object} [options] Those that it was first opened with.
  * @property {object | null} database For "converted", a temporary GeoPackage.
  * @property {{ name: string, kind: "vector" | "raster" }[]} entries Its tables.
  */
@@ -130,6 +131,7 @@ export function createDatasetCache({ report, output }) {
     return {
       filePath,
       format,
+      options,
       database,
       entries:
         format === "mbtiles"

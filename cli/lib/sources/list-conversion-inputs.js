@@ -1,7 +1,6 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { createNameAllocator } from "../create-name-allocator.js";
 import { WGS84 } from "../crs/create-transformer.js";
 import { normalizeCsv, WKT_COLUMN_NAME } from "./csv/normalize-csv.js";
 import { decodeText } from "./decode-text.js";
@@ -68,22 +67,24 @@ function listZipInputs({ gdal, filePath, encoding }) {
   const geodatabaseNames = new Set(
     siblingNames.flatMap((name) => /^(.*\.gdb)\//i.exec(name)?.[1] ?? []),
   );
-  const allocateLayerName = createNameAllocator(
-    (name, number) => `${name} (${number})`,
+  const shapefileNames = siblingNames.filter((name) => /\.shp$/i.test(name));
+  const baseNames = new Set(
+    shapefileNames.map((name) => path.posix.basename(name).toLowerCase()),
   );
+  const needsDirectoryNames = baseNames.size < shapefileNames.length;
   const inputs = [
-    ...siblingNames
-      .filter((name) => /\.shp$/i.test(name))
-      .map((shapefileName) => ({
-        ...createShapefileInput({
-          gdalPath: `${archivePath}/${shapefileName}`,
-          shapefileName,
-          siblingNames,
-          filePath,
-          encoding,
-        }),
-        layerName: allocateLayerName(path.posix.parse(shapefileName).name),
-      })),
+    ...shapefileNames.map((shapefileName) => ({
+      ...createShapefileInput({
+        gdalPath: `${archivePath}/${shapefileName}`,
+        shapefileName,
+        siblingNames,
+        filePath,
+        encoding,
+      }),
+      ...(needsDirectoryNames && {
+        layerName: shapefileName.replace(/\.shp$/i, ""),
+      }),
+    })),
     ...[...geodatabaseNames].map((name) => ({
       gdalPath: `${archivePath}/${name}`,
       driver: "OpenFileGDB",

@@ -81,7 +81,7 @@ export function normalizeCsv({ outputPath, addNote, ...options }) {
       addNote(
         `Rows without coordinates, such as row ${rows[emptyIndex].rowNumber}, are kept but not drawn.`,
       );
-  } else {
+  } else if (options.hasGeometry !== false) {
     addNote(
       'No coordinate columns were recognized, so it is a table without geometry. To name them, set "xField" and "yField", or "wktField", on its source.',
     );

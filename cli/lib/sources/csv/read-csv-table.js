@@ -42,6 +42,7 @@ function findNamedColumns(names, { xField, yField, wktField }) {
 
 /** Returns `{ wktIndex }`, `{ xIndex, yIndex }` or null. */
 function findGeometryColumns(header, options) {
+  if (options.hasGeometry === false) return null;
   const names = header.map(simplifyName);
   if (options.wktField || (options.xField && options.yField))
     return findNamedColumns(names, options);
@@ -99,6 +100,7 @@ function findHeader(text, options) {
  * @param {string} [options.xField] Absent, as the next two: recognized by name.
  * @param {string} [options.yField]
  * @param {string} [options.wktField]
+ * @param {boolean} [options.hasGeometry] False reads every column as an attribute.
  * @returns {{ header: string[], rows: { rowNumber: number, cells: string[] }[], delimiter: string, geometryColumns: object | null, isGeographic: boolean }}
  *   `isGeographic` if the coordinate columns are named as latitude and longitude.
  */
