@@ -140,6 +140,15 @@ test("places no two labels over each other", () => {
   expect([labels.length, overlaps.length]).toEqual([36, 0]);
 });
 
+test("places the label of a thin line above the line", () => {
+  const [label] = listLabels(openGridSource().source, {
+    center: getGridPosition(1.5, -1),
+    layerIds: ["streets"],
+  });
+  // The street is 4 dp wide, and crosses the middle of a frame that is 972 dp high.
+  expect(label.y + label.style.sizeDp / 2).toBeLessThan(972 / 2 - 2);
+});
+
 test("labels every feature when all labels fit", () => {
   expect(listLabels(openGridSource().source)).toHaveLength(17);
 });

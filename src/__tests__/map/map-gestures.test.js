@@ -1,3 +1,4 @@
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { makeMutable } from "react-native-reanimated";
 import {
   advanceTime,
@@ -118,6 +119,21 @@ test("keeps a second pan when the first one's camera arrives late", () => {
     position: expectPositionAt([100, 400]),
   });
 });
+
+test("keeps the native pan handler when editing starts", () => {
+  const { setProps } = renderMapView();
+  const { handlerTag } = getByGestureTestId("map-pan");
+  setProps({ handles: [] });
+  expect(getByGestureTestId("map-pan").handlerTag).toBe(handlerTag);
+});
+
+test.each(["map-double-tap", "map-long-press"])(
+  "disables %s while editing",
+  (testId) => {
+    renderMapView({ handles: [] });
+    expect(getByGestureTestId(testId).config.enabled).toBe(false);
+  },
+);
 
 test("zooms in one level on a double tap", () => {
   const { onCameraChange } = renderMapView();

@@ -184,20 +184,22 @@ function createLongPressGesture({ sharedValues, reporters, viewport }) {
  * @param {object} options.reporters Called on the JavaScript thread when a gesture ends.
  * @param {import("../../lib/map/camera.js").Viewport} options.viewport
  * @param {object[]} options.handles From `selectHandles`.
- * @param {boolean} options.isEditing Leaves out the double tap, which delays every tap, and the
+ * @param {boolean} options.isEditing Disables the double tap, which delays every tap, and the
  *   long press, which would take over a slow drag.
  * @param {boolean} options.isFreehand
  */
 export function createMapGesture(options) {
-  const movement = Gesture.Simultaneous(
-    createPanGesture(options),
-    createPinchGesture(options),
-  );
-  const tap = createTapGesture(options);
-  if (options.isEditing) return Gesture.Race(movement, tap);
+  // Changing the number of gestures would replace the native handlers, and a pan in progress would
+  // never get its `onEnd`.
   return Gesture.Race(
-    movement,
-    createLongPressGesture(options),
-    Gesture.Exclusive(createDoubleTapGesture(options), tap),
+    Gesture.Simultaneous(
+      createPanGesture(options),
+      createPinchGesture(options),
+    ),
+    createLongPressGesture(options).enabled(!options.isEditing),
+    Gesture.Exclusive(
+      createDoubleTapGesture(options).enabled(!options.isEditing),
+      createTapGesture(options),
+    ),
   );
 }

@@ -17,11 +17,18 @@ const MAX_LABEL_COUNT = 36;
 // Candidates beyond these, for each layer, would hardly ever be among the labels drawn.
 const MAX_CANDIDATE_COUNT = 3 * MAX_LABEL_COUNT;
 
-/** A point's label sits just above its own marker. */
-function getClearanceDp({ geometryType, style }, classIndexes) {
-  if (geometryType !== "point") return 0;
+/** A label sits just above its marker, or above a line so thin that it would strike the text through. */
+function getClearanceDp({ geometryType, style, label }, classIndexes) {
+  if (geometryType === "polygon") return 0;
   const classes = classIndexes.map((index) => style.classes[index]);
-  return getSymbolMarginDp({ geometryType, style: { classes } });
+  const isWideLine =
+    geometryType === "line" &&
+    classes.some(({ symbols }) =>
+      symbols.some(({ strokeWidthDp }) => strokeWidthDp >= label.sizeDp / 2),
+    );
+  return isWideLine
+    ? 0
+    : getSymbolMarginDp({ geometryType, style: { classes } });
 }
 
 function listRecordAnchors({ layer, records }, bounds) {
