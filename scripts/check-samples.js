@@ -12,7 +12,7 @@ import { checkProject } from "./samples/check-project.js";
 async function runCheck(check, options) {
   const mismatches = [];
   let comparisonCount = 0;
-  function compare(
+  function compareValues(
     subject,
     actual,
     expected,
@@ -29,7 +29,7 @@ async function runCheck(check, options) {
     path.join(tmpdir(), "fieldpeg-samples-"),
   );
   try {
-    await check({ ...options, workingDirectory, compare });
+    await check({ ...options, workingDirectory, compareValues });
   } catch (error) {
     mismatches.push(error.stack);
   } finally {

@@ -1,11 +1,20 @@
 import path from "node:path";
 
-import { containsBounds, padBounds } from "@fieldpeg/common/map/bounds.js";
+import {
+  containsBounds,
+  extendBounds,
+  padBounds,
+} from "@fieldpeg/common/map/bounds.js";
 import { getGeometryBbox } from "@fieldpeg/common/map/geometry-bbox.js";
 import { projectBbox } from "@fieldpeg/common/map/mercator.js";
+import { getTileBounds } from "@fieldpeg/common/map/tile-grid.js";
 
+import {
+  openDatabase,
+  quoteIdentifier,
+} from "../../cli/lib/geopackage/open-database.js";
 import { listPositions } from "../../cli/lib/geopackage/positions.js";
-import { loadProject } from "../../cli/lib/project/load-project.js";
+import { openPackageFile } from "../../cli/lib/package/open-package-file.js";
 import { buildAndInspect } from "../../test-support/run-fieldpeg.js";
 
 const METERS_PER_DEGREE = 111_320;
@@ -38,13 +47,13 @@ function isSameValue({ actual, expected, ogrType }) {
   return actual === String(expected);
 }
 
-function checkDomain({ subject, field, domain, compare }) {
+function checkDomain({ subject, field, domain, compareValues }) {
   if (domain.coded) {
     const expectedLabels = Object.entries(domain.coded).map(([code, label]) => [
       code,
       label ?? code,
     ]);
-    compare(
+    compareValues(
       subject,
       Object.fromEntries(field.entries.map(({ code, label }) => [code, label])),
       Object.fromEntries(expectedLabels),
@@ -53,7 +62,7 @@ function checkDomain({ subject, field, domain, compare }) {
     const steps = [1, -1].map((step, index) =>
       field.type === "int" && !domain.inclusive[index] ? step : 0,
     );
-    compare(
+    compareValues(
       subject,
       [field.min, field.max],
       domain.range.map((bound, index) =>
@@ -61,17 +70,17 @@ function checkDomain({ subject, field, domain, compare }) {
       ),
     );
   } else {
-    compare(subject, Boolean(field.pattern ?? field.constraints), true);
+    compareValues(subject, Boolean(field.pattern ?? field.constraints), true);
   }
 }
 
-function checkCoordinates({ name, expected, features, sample, compare }) {
+function checkCoordinates({ name, expected, features, sample, compareValues }) {
   const tolerance =
     expected.crs === "EPSG:31467"
       ? GRIDLESS_TOLERANCE_METERS
       : TOLERANCE_METERS;
   const comparePosition = (subject, actual, position) =>
-    compare(
+    compareValues(
       `${name} ${subject}`,
       actual,
       position,
@@ -102,7 +111,7 @@ function checkCoordinates({ name, expected, features, sample, compare }) {
   }
 }
 
-function checkLayer({ name, expected, domains, layers, compare }) {
+function checkLayer({ name, expected, domains, layers, compareValues }) {
   const parts = [
     name,
     `${name} (points)`,
@@ -114,14 +123,14 @@ function checkLayer({ name, expected, domains, layers, compare }) {
     .flatMap((layer) => layer.features)
     .sort((left, right) => left.id.localeCompare(right.id));
   const [{ fieldsByName }] = parts;
-  compare(
+  compareValues(
     `${name} row count`,
     new Set(features.map(({ id }) => id)).size,
     expected.feature_count,
   );
   // GDAL also counts the malformed geometries that it cannot read, some of which Fieldpeg can.
   const emptyCount = features.filter(({ geometry }) => !geometry).length;
-  compare(
+  compareValues(
     `${name} rows without geometry`,
     emptyCount,
     expected.null_or_empty_geometry_count,
@@ -129,19 +138,23 @@ function checkLayer({ name, expected, domains, layers, compare }) {
   );
 
   const sample = features.find(({ geometry }) => geometry) ?? features[0];
-  checkCoordinates({ name, expected, features, sample, compare });
+  checkCoordinates({ name, expected, features, sample, compareValues });
   // A CSV file's WKT column becomes the geometry.
   for (const [fieldName, ogrType] of Object.entries(
     expected.field_types,
   ).filter(([columnName]) => columnName !== "WKT")) {
-    compare(`${name}.${fieldName} exists`, fieldName in fieldsByName, true);
+    compareValues(
+      `${name}.${fieldName} exists`,
+      fieldName in fieldsByName,
+      true,
+    );
     if (!sample) continue;
     const values = {
       actual: sample.properties[fieldName] ?? null,
       expected: expected.sample.attributes[fieldName],
       ogrType,
     };
-    compare(
+    compareValues(
       `${name}.${fieldName}`,
       values.actual,
       values.expected,
@@ -155,34 +168,55 @@ function checkLayer({ name, expected, domains, layers, compare }) {
       subject: `${name}.${fieldName} domain`,
       field: fieldsByName[fieldName],
       domain: domains[domainName],
-      compare,
+      compareValues,
     });
   }
 }
 
-/** The tiles must lie in the declared extent, which a tile table need not fill. */
-async function checkRaster({ layer, expected, compare }) {
-  const tiles = [];
-  for await (const tile of layer.readTiles()) tiles.push(tile);
-  const maxZoom = Math.max(...tiles.map(({ zoom }) => zoom));
-  const [columns, rows] = ["x", "y"].map((axis) =>
-    tiles.filter(({ zoom }) => zoom === maxZoom).map((tile) => tile[axis]),
+function listFinestTiles(packagePath, layerId) {
+  const reader = openPackageFile(packagePath);
+  try {
+    const layerReader = reader.getLayerReader(layerId);
+    const { zoom } = layerReader.listImageLevels().at(-1);
+    return layerReader.findImageTiles({ zoom, bounds: [0, 0, 1, 1] });
+  } finally {
+    reader.close();
+  }
+}
+
+function countFinestSourceTiles(sourcePath, tableName) {
+  const database = openDatabase(sourcePath, { readOnly: true });
+  try {
+    return database
+      .prepare(
+        `SELECT count(*) AS tileCount FROM ${quoteIdentifier(tableName)} GROUP BY zoom_level ORDER BY zoom_level DESC`,
+      )
+      .get().tileCount;
+  } finally {
+    database.close();
+  }
+}
+
+function checkRaster({ name, tiles, sourcePath, expected, compareValues }) {
+  const actualBounds = tiles.map(getTileBounds).reduce(extendBounds);
+  const expectedBounds = projectBbox(expected.bbox_wgs84);
+  const tileSize = 2 ** -tiles[0].zoom;
+  compareValues(
+    `${name} tiles lie in the extent`,
+    actualBounds,
+    expectedBounds,
+    containsBounds(padBounds(expectedBounds, tileSize), actualBounds),
   );
-  const actualRange = [
-    Math.min(...columns),
-    Math.min(...rows),
-    Math.max(...columns) + 1,
-    Math.max(...rows) + 1,
-  ];
-  const expectedRange = projectBbox(expected.bbox_wgs84).map(
-    (ordinate) => ordinate * 2 ** maxZoom,
-  );
-  compare(
-    `${layer.name} tile range`,
-    actualRange,
-    expectedRange,
-    tiles.length > 0 &&
-      containsBounds(padBounds(expectedRange, 1), actualRange),
+  // A tile table need not fill the extent that it declares.
+  const hasEverySourceTile =
+    Boolean(expected.table) &&
+    tiles.length === countFinestSourceTiles(sourcePath, expected.table);
+  compareValues(
+    `${name} tiles fill the extent`,
+    actualBounds,
+    expectedBounds,
+    hasEverySourceTile ||
+      containsBounds(padBounds(actualBounds, tileSize), expectedBounds),
   );
 }
 
@@ -193,13 +227,13 @@ async function checkRaster({ layer, expected, compare }) {
  * @param {string} options.sourcePath
  * @param {object} options.expected Its entry in expected.json.
  * @param {string} options.workingDirectory An empty directory.
- * @param {(subject: string, actual: unknown, expected: unknown, isMatch?: boolean) => void} options.compare
+ * @param {(subject: string, actual: unknown, expected: unknown, isMatch?: boolean) => void} options.compareValues
  */
 export async function checkDataset({
   sourcePath,
   expected,
   workingDirectory,
-  compare,
+  compareValues,
 }) {
   const expectedLayers = Object.entries(expected.layers ?? {});
   const [, crsLessLayer] =
@@ -211,7 +245,7 @@ export async function checkDataset({
   const crsArgs = crsLessLayer
     ? ["--crs", crsLessLayer.assumed_crs ?? "EPSG:3857"]
     : [];
-  const { layers } = await buildAndInspect(
+  const { layers, packagePath } = await buildAndInspect(
     workingDirectory,
     [sourcePath, ...crsArgs],
     process.env,
@@ -222,21 +256,22 @@ export async function checkDataset({
       expected: expectedLayer,
       domains: expected.domains,
       layers,
-      compare,
+      compareValues,
     });
 
   // GDAL reports a tile table whose extent it cannot read as one pixel.
   for (const raster of (expected.rasters ?? []).filter(
     ({ size }) => size[0] > 1,
   )) {
-    const project = await loadProject({ projectDirectory: workingDirectory });
-    const rasterLayers = project.layers.filter(({ kind }) => kind === "raster");
-    const layer =
-      rasterLayers.find(
-        ({ name }) => name === (raster.table ?? path.parse(sourcePath).name),
-      ) ?? rasterLayers[0];
-    await checkRaster({ layer, expected: raster, compare }).finally(
-      project.close,
-    );
+    const { id, name } = raster.table
+      ? layers[raster.table]
+      : Object.values(layers).find(({ kind }) => kind === "raster");
+    checkRaster({
+      name,
+      tiles: listFinestTiles(packagePath, id),
+      sourcePath,
+      expected: raster,
+      compareValues,
+    });
   }
 }

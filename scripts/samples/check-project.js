@@ -1,3 +1,5 @@
+import { listFieldNames } from "@fieldpeg/common/expressions/list-field-names.js";
+
 import { buildAndInspect } from "../../test-support/run-fieldpeg.js";
 
 const UNBOUNDED_MAGNITUDE = 2 ** 31 - 1;
@@ -17,13 +19,17 @@ function describeConstraints(field) {
   };
 }
 
-function checkField({ subject, field, expected, isReported, compare }) {
+function checkField({ subject, field, expected, isReported, compareValues }) {
   const { name } = field;
-  compare(`${subject} label`, field.label, expected.aliases[name] ?? name);
+  compareValues(
+    `${subject} label`,
+    field.label,
+    expected.aliases[name] ?? name,
+  );
   const expectedStrengths = Object.entries(
     expected.constraints[name] ?? {},
   ).map(([kind, { strength }]) => [kind, strength]);
-  compare(
+  compareValues(
     `${subject} constraints`,
     describeConstraints(field),
     Object.fromEntries(expectedStrengths),
@@ -33,31 +39,31 @@ function checkField({ subject, field, expected, isReported, compare }) {
     const bounds = expected.ranges[name].map((bound) =>
       bound !== null && Math.abs(bound) < UNBOUNDED_MAGNITUDE ? bound : null,
     );
-    compare(`${subject} range`, [field.min, field.max], bounds);
+    compareValues(`${subject} range`, [field.min, field.max], bounds);
   }
   const keyList = expected.key_lists[name];
   if (keyList?.entries && !keyList.allow_multi) {
     const expectedEntries = keyList.entries.map(
       ([code, label]) => `${code}=${label ?? code}`,
     );
-    compare(
+    compareValues(
       `${subject} key list`,
       field.entries?.map(({ code, label }) => `${code}=${label}`).sort(),
       expectedEntries.sort(),
     );
   } else if (keyList) {
-    compare(`${subject} unusable key list is reported`, isReported, true);
+    compareValues(`${subject} unusable key list is reported`, isReported, true);
   }
   if (expected.defaults[name])
-    compare(
+    compareValues(
       `${subject} default is kept or reported`,
       Boolean(field.defaultValue) || isReported,
       true,
     );
   if (expected.widgets[name] === "ExternalResource")
-    compare(`${subject} format`, field.format, "attachment");
+    compareValues(`${subject} format`, field.format, "attachment");
   if (expected.widgets[name] === "Hidden")
-    compare(`${subject} hidden`, field.hidden, true);
+    compareValues(`${subject} hidden`, field.hidden, true);
 }
 
 /**
@@ -69,15 +75,15 @@ export async function checkProject({
   sourcePath,
   expected: expectedProject,
   workingDirectory,
-  compare,
+  compareValues,
 }) {
   const { manifest, layers, report } = await buildAndInspect(
     workingDirectory,
     [sourcePath],
     process.env,
   );
-  compare("CRS", manifest.crs, expectedProject.crs);
-  compare(
+  compareValues("CRS", manifest.crs, expectedProject.crs);
+  compareValues(
     "layer order",
     manifest.layers.map(({ name }) => name),
     expectedProject.layer_tree_order.map(
@@ -87,26 +93,41 @@ export async function checkProject({
 
   for (const expected of Object.values(expectedProject.layers)) {
     const layer = layers[expected.name];
-    compare(`${layer.name} visible`, layer.visible, expected.visible);
-    compare(`${layer.name} offline`, layer.offline, Boolean(expected.valid));
+    compareValues(`${layer.name} visible`, layer.visible, expected.visible);
+    compareValues(
+      `${layer.name} offline`,
+      layer.offline,
+      Boolean(expected.valid),
+    );
     if (!layer.offline || layer.kind === "raster") continue;
-    compare(
+    compareValues(
       `${layer.name} feature count`,
       layer.features.length,
       expected.feature_count,
     );
-    compare(
+    compareValues(
       `${layer.name} has labels`,
       Boolean(layer.label),
       Boolean(expected.labeling_type),
     );
-    compare(
+    compareValues(
       `${layer.name} scale range`,
       [layer.minScale, layer.maxScale].filter(Boolean).sort(),
       Object.values(expected.scale_range ?? [])
         .filter(Boolean)
         .sort(),
     );
+    if (expected.renderer_attribute in layer.fieldsByName) {
+      const fieldNames = layer.style.classes.flatMap(({ filter }) =>
+        listFieldNames(filter),
+      );
+      compareValues(
+        `${layer.name} style field`,
+        fieldNames,
+        expected.renderer_attribute,
+        fieldNames.includes(expected.renderer_attribute),
+      );
+    }
 
     // The database assigns `fid`, so it is no form field.
     for (const name of Object.keys(expected.widgets).filter(
@@ -115,8 +136,10 @@ export async function checkProject({
       const subject = `${layer.name}.${name}`;
       const field = layer.fieldsByName[name];
       const isReported = report.includes(subject);
-      if (field) checkField({ subject, field, expected, isReported, compare });
-      else compare(`${subject} is missing and reported`, isReported, true);
+      if (field)
+        checkField({ subject, field, expected, isReported, compareValues });
+      else
+        compareValues(`${subject} is missing and reported`, isReported, true);
     }
   }
 }
