@@ -31,23 +31,6 @@ export function findRingIntersection(rings) {
   return null;
 }
 
-/** Returns whether `position` is inside the closed `ring`, by the even-odd rule. */
-export function isPositionInRing([x, y], ring) {
-  let isInside = false;
-  for (let index = 1; index < ring.length; index++) {
-    const [startX, startY] = ring[index - 1];
-    const [endX, endY] = ring[index];
-    const spansY = startY > y !== endY > y;
-    if (
-      spansY &&
-      x < startX + ((y - startY) * (endX - startX)) / (endY - startY)
-    ) {
-      isInside = !isInside;
-    }
-  }
-  return isInside;
-}
-
 function findForbiddenContact(first, second) {
   if (first.ring !== second.ring) return findCrossing(first, second);
   if (second.index === first.index + 1) return findSpike(first, second);

@@ -1,8 +1,6 @@
 import { getGeometryParts } from "../map/geometry-parts.js";
-import {
-  findRingIntersection,
-  isPositionInRing,
-} from "./ring-intersections.js";
+import { isPointInRings } from "../map/ring-crossings.js";
+import { findRingIntersection } from "./ring-intersections.js";
 
 /** Per GeoJSON type: the layer geometry type, and the array depth above a position. */
 const GEOJSON_TYPES = new Map([
@@ -91,7 +89,7 @@ function validatePolygons(polygons) {
 
   for (const [shell, ...holes] of polygons) {
     const outsideHole = holes.find(
-      (hole) => !hole.some((vertex) => isPositionInRing(vertex, shell)),
+      (hole) => !hole.some((vertex) => isPointInRings(vertex, [shell])),
     );
     if (outsideHole) {
       return {

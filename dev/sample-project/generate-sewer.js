@@ -92,13 +92,11 @@ export function generateSewer({ streets, random }) {
     const chain = listPoints(street).map(
       (point) => manholes[findSiteIndex(point)],
     );
-    return chain
-      .slice(1)
-      .map((upstream, index) => ({
-        ends: [upstream, chain[index]],
-        street,
-        streetIndex,
-      }));
+    return chain.slice(1).map((upstream, index) => ({
+      ends: [upstream, chain[index]],
+      street,
+      streetIndex,
+    }));
   });
   return {
     manholes,
