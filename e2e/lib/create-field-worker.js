@@ -2,6 +2,9 @@ import { TEST_LOGINS } from "../../dev/test-logins.js";
 
 const GESTURE_STEP_COUNT = 10;
 
+// A finger that lifts while moving starts a fling, during which Chromium ignores the next tap.
+const FINGER_REST_MS = 200;
+
 /** Creates the actions of a worker who uses the preview in `page` by touch. */
 export async function createFieldWorker(page) {
   const session = await page.context().newCDPSession(page);
@@ -45,6 +48,7 @@ export async function createFieldWorker(page) {
           ),
         );
       }
+      await page.waitForTimeout(FINGER_REST_MS);
       await sendTouches("touchEnd", []);
     },
 
