@@ -46,6 +46,11 @@ const MESSAGES = new Map([
     "A photo is no longer on this device. Open the item and remove that photo.",
   ],
   [
+    "accountReplaced",
+    "The server was set up anew and cannot take your unsynced work. In Projects, export that work for your GIS office. Then sign out and sign in.",
+  ],
+  ["photoUnreadable", "This photo could not be read. Try another one."],
+  [
     "storageFull",
     "This device's storage is full. Free some space and try again.",
   ],

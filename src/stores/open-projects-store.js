@@ -60,10 +60,17 @@ export async function openProjectsStore({ device, account }) {
     store.setState({ isRefreshing: true });
     try {
       const remoteProjects = await account.apiClient.listProjects();
+      // The server has accepted the token, so a download's "sign-in expired" is out of date.
+      const downloads = new Map(
+        [...store.getState().downloads].filter(
+          ([, { error }]) => error?.code !== ERROR_CODES.unauthorized,
+        ),
+      );
       store.setState({
         isRefreshing: false,
         remoteProjects,
         refreshError: null,
+        downloads,
       });
     } catch (error) {
       if (error.code === ERROR_CODES.unauthorized) account.expireSession();
@@ -209,6 +216,8 @@ export async function openProjectsStore({ device, account }) {
     countAllUnsyncedItems,
     downloadProject,
     cancelDownload: (projectId) => downloadControllers.get(projectId)?.abort(),
+    hasPackageFile: (projectId) =>
+      getProjectStorage(projectId).hasPackageFile(),
     openProject,
     closeWorkspace,
     markDamaged,

@@ -1,6 +1,8 @@
 import { createApiClient } from "@fieldpeg/common/api/create-api-client.js";
 import { createStore } from "zustand/vanilla";
 
+import { AppError } from "../lib/app-error.js";
+
 const SERVER_CONFIG_KEY = "serverConfig";
 
 /**
@@ -60,7 +62,7 @@ export async function openSessionStore({
     ]);
   }
 
-  /** Rejects with an ApiError. Signing in to the same account again keeps its open project. */
+  /** Rejects with an ApiError or an AppError. Signing in to the same account again keeps its open project. */
   async function signIn({ mode, baseUrl, username, password }) {
     const { token, serverId, userId } = await createApiClient({
       baseUrl,
@@ -74,12 +76,24 @@ export async function openSessionStore({
       username,
       sessionValid: true,
     };
+    const previous = store.getState();
+    const isRenewal = isSameAccount(previous.serverConfig, serverConfig);
+    // A reinstalled server issues new ids, so the old account's work could never be opened again.
+    if (
+      !isRenewal &&
+      (await previous.projectsStore?.countAllUnsyncedItems()) > 0
+    ) {
+      throw new AppError(
+        "accountReplaced",
+        `signIn: serverId and userId must not change while work is unsynced, got ${serverId} and ${userId}`,
+      );
+    }
+
     credentials = { baseUrl, serverId, userId, token };
     await tokenStorage.writeSecret(JSON.stringify(credentials));
     await writeServerConfig(serverConfig);
 
-    const previous = store.getState();
-    if (isSameAccount(previous.serverConfig, serverConfig)) {
+    if (isRenewal) {
       store.setState({ serverConfig });
       return;
     }

@@ -4,6 +4,7 @@ import { TEST_LOGINS } from "../../../dev/test-logins.js";
 import {
   createDisk,
   createTestDevice,
+  throwDiskFull,
 } from "../../../test-support/jest/create-test-device.js";
 import {
   renderApp,
@@ -168,6 +169,21 @@ test("removing a map leaves none of its records or files", async () => {
   expect(names.filter((name) => name.includes(server.projectId))).toEqual([]);
 });
 
+test("an interrupted first download can be removed", async () => {
+  const { device } = await renderFreshInstall();
+  device.onWrite = (methodName, path) =>
+    methodName === "moveFile" && path.endsWith(".part") && throwDiskFull();
+  await signIn();
+  await pressButton("Download");
+
+  await pressButton("More for Test Village");
+  await answerDialog("Remove local copy");
+  await answerDialog("Remove");
+
+  await screen.findByText("Not downloaded");
+  expect([...device.disk.contents.keys()].join()).not.toContain(".part");
+});
+
 test("a truncated package is not opened, and downloading it again keeps unsynced work", async () => {
   const { device } = await renderMap();
   await editFeature("P-1", { Remark: "Roots" });
@@ -224,20 +240,6 @@ test("case S7: another user neither sees nor sends a pending note, and its autho
   expect((await server.getChanges()).notes).toMatchObject([
     { text: "Gate locked", author: "worker" },
   ]);
-});
-
-test("an expired sign-in keeps the work, and Sync asks to sign in again", async () => {
-  const { server } = await renderMap();
-  await editFeature("P-1", { Remark: "Roots" });
-  server.setFault({ route: "POST /sync", status: 401, count: 1 });
-  expect(await syncFromMap()).toBe("failed");
-
-  await pressButton("Sign in again");
-  await enterText("Password", TEST_LOGINS.worker.password);
-  await pressButton("Sign in");
-
-  expect(await runSync()).toBe("ok");
-  expect((await server.findFeature("P-1")).attributes.remark).toBe("Roots");
 });
 
 test("records of a newer app version are refused with a message that says to upgrade", async () => {

@@ -4,11 +4,15 @@ import {
   throwDiskFull,
 } from "../../../test-support/jest/create-test-device.js";
 import {
+  downloadTestProject,
   openStoresWithProject,
   openTestStores,
 } from "../../../test-support/jest/open-test-stores.js";
 import { startTestServer } from "../../../test-support/jest/start-test-server.js";
-import { PIPE } from "../../../test-support/jest/test-project.js";
+import {
+  createTestProject,
+  PIPE,
+} from "../../../test-support/jest/test-project.js";
 
 let server;
 let diskWithDraft;
@@ -143,6 +147,36 @@ test("a truncated temporary copy does not keep the others from being restored", 
   );
   disk.contents.set(`${path}.tmp`, bytes.slice(0, 40));
   expect(readWork(await openWorkspace(disk))).toEqual(WHOLE_WORK);
+});
+
+test("a draft whose layer a replacement package lacks becomes a pending edit", async () => {
+  const project = createTestProject();
+  await server.publishProject({
+    ...project,
+    layers: project.layers.filter((layer) => layer.id !== "pipes"),
+  });
+  const stores = await openTestStores(
+    createTestDevice({ serverUrl: server.url, disk: diskWithDraft }),
+  );
+  const projectsStore = stores.getProjectsStore();
+
+  await projectsStore.openProject(await downloadTestProject(projectsStore));
+
+  expect(readWork(stores.getWorkspace())).toEqual(WHOLE_WORK);
+});
+
+test("an export that fills the disk is removed", async () => {
+  const { device, paths, exportUnsyncedWork } = await openWorkspace(
+    await getDiskWithPendingEdit(),
+  );
+  const listExports = () =>
+    device.services.files.listNames(paths.exportDirectory);
+  device.onWrite = (methodName) =>
+    methodName === "appendBytes" && listExports().length > 0 && throwDiskFull();
+
+  await expect(exportUnsyncedWork()).rejects.toThrow("disk is full");
+
+  expect(listExports()).toEqual([]);
 });
 
 test("start-up removes a photo file that no record names", async () => {

@@ -51,6 +51,20 @@ export function getDraftAttributes({ draft, layer }) {
   return attributes;
 }
 
+/** Returns a feature draft whose layer is unknown as an edit for the replica. Inputs stay as they were typed. */
+export function getUnparsedEdit(draft) {
+  const { id, base, media, editId, defaults, inputs } = draft;
+  return {
+    id,
+    base,
+    media,
+    editId,
+    layerId: base?.layerId ?? draft.layerId,
+    geometry: getDraftGeometry(draft),
+    attributes: { ...base?.attributes, ...defaults, ...inputs },
+  };
+}
+
 /** Returns what a field of the form shows: the user's input, its default, or the stored value. */
 export function getFieldInput(draft, fieldName) {
   const source = [

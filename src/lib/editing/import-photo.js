@@ -1,3 +1,5 @@
+import { AppError } from "../app-error.js";
+
 /** JPEG compression for each photo quality setting. */
 const JPEG_COMPRESSIONS = { low: 0.5, medium: 0.7, high: 0.9 };
 
@@ -22,11 +24,14 @@ export async function importPhoto({
 }) {
   const id = services.createId();
   const path = mediaFiles.getPath(id);
-  await services.photos.storePhoto({
-    sourceUri,
-    path,
-    compression: JPEG_COMPRESSIONS[photoQuality],
-  });
+  const compression = JPEG_COMPRESSIONS[photoQuality];
+  try {
+    await services.photos.storePhoto({ sourceUri, path, compression });
+  } catch (cause) {
+    throw new AppError("photoUnreadable", `importPhoto: ${cause.message}`, {
+      cause,
+    });
+  }
   return {
     id,
     ownerType: owner.type,

@@ -127,6 +127,8 @@ export function createProjectStorage({
     getReplica,
     countUnsyncedItems,
     installPackage,
+    /** True for a partial download too. */
+    hasPackageFile: () => files.listNames(paths.packageDirectory).length > 0,
     removeLocalCopy,
     exportUnsyncedWork,
   };

@@ -4,6 +4,8 @@ import { toFileName } from "./storage-paths.js";
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = "formatVersion";
 const COPY_DIRECTORY = "record-copies";
+/** AsyncStorage's `multiGet` deduplicates keys with `indexOf`, so one call takes quadratic time. */
+const READ_BATCH_SIZE = 250;
 
 /**
  * Opens the JSON store of every device record.
@@ -30,7 +32,11 @@ export async function openDeviceStorage({ keyValueStore, files }) {
   /** Resolves with `[key without the prefix, value]` pairs. */
   async function readEntries(keyPrefix) {
     const keys = await listKeys(keyPrefix);
-    const pairs = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
+    const pairs = [];
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const batch = keys.slice(index, index + READ_BATCH_SIZE);
+      pairs.push(...(await keyValueStore.multiGet(batch)));
+    }
     return pairs.map(([key, json]) => [
       key.slice(keyPrefix.length),
       JSON.parse(json),

@@ -19,6 +19,12 @@ export async function shareExport({
   files.removeDirectory(paths.exportDirectory);
   const timestamp = new Date().toISOString().slice(0, 19).replace(/:/g, "");
   const path = `${paths.exportDirectory}/${baseName}-${timestamp}Z.zip`;
-  await writeZip((bytes) => files.appendBytes(path, bytes));
+  try {
+    await writeZip((bytes) => files.appendBytes(path, bytes));
+  } catch (error) {
+    // A partial export would keep the disk full, so that no edit could be saved.
+    files.removeFile(path);
+    throw error;
+  }
   await system.shareZipFile({ path, title });
 }

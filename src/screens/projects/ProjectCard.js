@@ -42,7 +42,7 @@ export function ProjectCard({ project, unsyncedCount }) {
     isDamaged,
     remote,
   } = project;
-  const { openProject, downloadProject, cancelDownload, showMenu } =
+  const { hasMenu, openProject, downloadProject, cancelDownload, showMenu } =
     useProjectActions(project);
   const canOpen = localPath !== null && !isDamaged;
   const canDownload = remote !== null && state !== "ready";
@@ -59,7 +59,7 @@ export function ProjectCard({ project, unsyncedCount }) {
             {joinCaption(`Version ${version}`, formatBytes(bytes))}
           </Text>
         </View>
-        {localPath !== null && state !== "downloading" && (
+        {hasMenu && (
           <IconButton
             icon={EllipsisVerticalIcon}
             label={`More for ${name}`}

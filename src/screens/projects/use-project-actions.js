@@ -10,6 +10,7 @@ export function useProjectActions(project) {
   const router = useRouter();
   const { askUser, confirmAction, runAction } = useApp().feedbackStore;
   const projectsStore = useProjectsStore();
+  const isInstalled = project.localPath !== null;
 
   function openProject(route = "/map") {
     return runAction("Could not open the map", async () => {
@@ -20,7 +21,7 @@ export function useProjectActions(project) {
 
   async function downloadUnlessBlocked() {
     // A damaged copy cannot be opened to sync, so its replacement is never blocked.
-    const isUpdate = project.localPath !== null && !project.isDamaged;
+    const isUpdate = isInstalled && !project.isDamaged;
     const unsyncedCount = isUpdate
       ? await projectsStore.countUnsyncedItems(project.id)
       : 0;
@@ -62,15 +63,14 @@ export function useProjectActions(project) {
       );
     const removeCopy = () =>
       runAction("Could not remove the map", confirmRemoval);
+    const workChoices = [
+      { value: () => openProject("/sync"), label: "Sync", icon: RefreshCwIcon },
+      { value: exportWork, label: "Export unsynced work", icon: ShareIcon },
+    ];
     const action = await askUser({
       title: project.name,
       choices: [
-        {
-          value: () => openProject("/sync"),
-          label: "Sync",
-          icon: RefreshCwIcon,
-        },
-        { value: exportWork, label: "Export unsynced work", icon: ShareIcon },
+        ...(isInstalled ? workChoices : []),
         {
           value: removeCopy,
           label: "Remove local copy",
@@ -83,6 +83,10 @@ export function useProjectActions(project) {
   }
 
   return {
+    // An interrupted first download can hold gigabytes, so it must be removable too.
+    hasMenu:
+      project.state !== "downloading" &&
+      (isInstalled || projectsStore.hasPackageFile(project.id)),
     openProject,
     showMenu,
     downloadProject: () =>

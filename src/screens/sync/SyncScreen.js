@@ -45,7 +45,9 @@ export function SyncScreen() {
         onPress={() => runAction("Could not export", exportUnsyncedWork)}
       />
       <Text style={typography.caption}>
-        If you cannot sync, send this file to your GIS office.
+        {rows.length > 0
+          ? "If you cannot sync, send this file to your GIS office."
+          : "Nothing is waiting to be sent. This file holds only values that you discarded or replaced."}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { ERROR_CODES } from "@fieldpeg/common/api/error-codes.js";
 import { useRouter } from "expo-router";
 import { StyleSheet, Text, View } from "react-native";
 import { useStore } from "zustand";
@@ -6,7 +7,7 @@ import { Banner } from "../../components/Banner.js";
 import { Button } from "../../components/Button.js";
 import { GitMergeIcon } from "../../components/icons.js";
 import { colors, sizes, typography } from "../../components/theme.js";
-import { useApp } from "../../contexts/AppContext.js";
+import { useApp, useServerConfig } from "../../contexts/AppContext.js";
 import {
   usePendingCounts,
   useWorkspace,
@@ -24,11 +25,15 @@ export function SyncSummary({ disjointConflictCount }) {
   const { editCount, noteCount, photoCount } = usePendingCounts();
   const lastRun = useStore(syncStore, (state) => state.lastRun);
   const isRunning = useStore(syncStore, (state) => state.progress !== null);
-  // A green result above newer unsent work would read as if that work were safe.
+  const { sessionValid } = useServerConfig();
   const isResultCurrent =
     lastRun &&
     !isRunning &&
-    (lastRun.status !== "ok" || editCount + noteCount === 0);
+    !isOutdated({
+      run: lastRun,
+      pendingCount: editCount + noteCount,
+      sessionValid,
+    });
 
   async function mergeConflicts() {
     await replica.mergeDisjointConflicts();
@@ -42,11 +47,7 @@ export function SyncSummary({ disjointConflictCount }) {
         <PendingCount label="Notes" count={noteCount} />
         <PendingCount label="Photos" count={photoCount} />
       </View>
-      <Text style={typography.caption}>
-        {lastRun
-          ? `Last sync: ${formatTimestamp(lastRun.finishedAt)}`
-          : "Not synced yet"}
-      </Text>
+      <Text style={typography.caption}>{describeRunTime(lastRun)}</Text>
       {isResultCurrent && (
         <Banner
           tone={STATUS_TONES[lastRun.status]}
@@ -76,6 +77,18 @@ export function SyncSummary({ disjointConflictCount }) {
       )}
     </View>
   );
+}
+
+function isOutdated({ run, pendingCount, sessionValid }) {
+  // A green result above newer unsent work would read as if that work were safe.
+  if (run.status === "ok") return pendingCount > 0;
+  return run.error?.code === ERROR_CODES.unauthorized && sessionValid;
+}
+
+function describeRunTime(run) {
+  if (!run) return "Not synced yet";
+  const label = run.status === "failed" ? "Last sync attempt" : "Last sync";
+  return `${label}: ${formatTimestamp(run.finishedAt)}`;
 }
 
 function describeRun({ status, error, sentCount, receivedCount }) {

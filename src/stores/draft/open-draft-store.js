@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { evaluateDefaults } from "../../lib/editing/draft.js";
+import { evaluateDefaults, getUnparsedEdit } from "../../lib/editing/draft.js";
 import { createShape } from "../../lib/editing/shape.js";
 import { validateDraftFields } from "../../lib/editing/validate-draft.js";
 import { NOTE_KINDS } from "../../lib/notes/note-kinds.js";
@@ -108,9 +108,20 @@ export async function openDraftStore({ device, workspace }) {
     return writer.flushWrites();
   }
 
+  async function restoreDraft(draft) {
+    if (replica.hasEdit(draft)) return closeDraft();
+    if (draft.type === "note" || workspace.getLayer(draft.layerId))
+      return openDraft(draft);
+    // The replacement of a damaged package lacks the layer. As a pending item, the work can be exported or discarded.
+    await replica.saveFeature({
+      ...getUnparsedEdit(draft),
+      packageVersion: workspace.project.version,
+    });
+    return closeDraft();
+  }
+
   const storedDraft = await storage.readValue(paths.draftKey);
-  if (storedDraft && replica.hasEdit(storedDraft)) await closeDraft();
-  else if (storedDraft) openDraft(storedDraft);
+  if (storedDraft) await restoreDraft(storedDraft);
 
   shapeStore.subscribe(({ shape }, previousState) => {
     if (store.getState().draft && shape !== previousState.shape)
