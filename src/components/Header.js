@@ -3,9 +3,15 @@ import { StyleSheet, Text, View } from "react-native";
 import { IconButton } from "./IconButton.js";
 import { ArrowLeftIcon } from "./icons.js";
 import { colors, typography } from "./theme.js";
+import { useHeightAboveKeyboard } from "./use-height-above-keyboard.js";
+
+/** A phone in landscape has less than this above its keyboard, and needs it for the input and the action bar. */
+const MIN_FREE_HEIGHT_DP = 240;
 
 /** The title bar of a screen or panel. `children` are its trailing buttons. */
 export function Header({ title, subtitle, onBack, children }) {
+  if (useHeightAboveKeyboard() < MIN_FREE_HEIGHT_DP) return null;
+
   return (
     <View style={styles.header}>
       {onBack && (

@@ -5,10 +5,18 @@ import { XIcon } from "./icons.js";
 import { Panel } from "./Panel.js";
 
 /** A closable panel that leaves the map visible. */
-export function Sheet({ title, subtitle, actions, onClose, children }) {
+export function Sheet({
+  title,
+  subtitle,
+  headerButtons,
+  actions,
+  onClose,
+  children,
+}) {
   return (
     <Panel>
       <Header title={title} subtitle={subtitle}>
+        {headerButtons}
         <IconButton icon={XIcon} label="Close" onPress={onClose} />
       </Header>
       {children}

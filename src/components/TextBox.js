@@ -24,6 +24,8 @@ export function TextBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondaryText}
+        // A multiline input that scrolls itself keeps iOS from scrolling the form to its caret.
+        scrollEnabled={!inputProps.multiline}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multiline]}

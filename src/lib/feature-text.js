@@ -20,6 +20,17 @@ export function getFeatureTitle({ layer, feature, keyLists }) {
   return title.trim() || layer.name;
 }
 
+/** Returns a field's label for use outside its form group. A label that the layer repeats names the group. */
+export function getDistinctLabel({ layer, field }) {
+  const { label, group } = field;
+  const isRepeated =
+    group &&
+    layer.fields.some(
+      (other) => other.label === label && other.group !== group,
+    );
+  return isRepeated ? `${label} (${group})` : label;
+}
+
 /** Returns a value as the user reads it: a key's label, Yes or No, a local time. Empty is "". */
 export function formatFieldValue({ field, value, keyLists }) {
   if (isEmptyValue(value)) return "";

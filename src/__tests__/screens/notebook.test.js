@@ -41,6 +41,24 @@ test("a text note without an anchor has null geometry", async () => {
   ]);
 });
 
+test("an empty text note is not saved", async () => {
+  await renderMap();
+  await drawNote("Text");
+  await pressButton("Save");
+  expect(
+    await screen.findByText("Write something, or add a photo."),
+  ).toBeVisible();
+});
+
+test("a photo that cannot be decoded gets its own message", async () => {
+  const { device } = await renderMap();
+  device.services.photos.storePhoto = () =>
+    Promise.reject(new Error("decoding failed"));
+  await drawNote("Text");
+  await pressButton("Gallery");
+  expect(await screen.findByText(/photo could not be read/)).toBeVisible();
+});
+
 test("a freehand stroke becomes the note's line", async () => {
   await renderMap();
   await drawNote("Line");

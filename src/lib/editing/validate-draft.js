@@ -10,6 +10,7 @@ import { validateGeometry } from "@fieldpeg/common/validation/validate-geometry.
 import {
   getDraftAttributes,
   getDraftGeometry,
+  getNoteText,
   isGeometryChanged,
 } from "./draft.js";
 
@@ -77,6 +78,15 @@ export function findDuplicateValues({ draft, layer, mapSource }) {
       errors.set(name, "Another feature already has this value.");
   }
   return errors;
+}
+
+/** Returns the errors of a note's form by field name. A text note has no content but its text and photos. */
+export function validateNoteText(draft) {
+  const isEmpty =
+    draft.kind === "text" &&
+    getNoteText(draft).trim() === "" &&
+    draft.media.length === 0;
+  return new Map(isEmpty ? [["text", "Write something, or add a photo."]] : []);
 }
 
 /** Applies the geometry rules to a new or changed geometry. A text note's anchor is optional. */

@@ -7,7 +7,7 @@ import { SelectBox } from "../../components/SelectBox.js";
 import { contentColumn } from "../../components/theme.js";
 import { useApp } from "../../contexts/AppContext.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
-import { formatFieldValue } from "../../lib/feature-text.js";
+import { formatFieldValue, getDistinctLabel } from "../../lib/feature-text.js";
 import { OptionPicker } from "../form/OptionPicker.js";
 
 /** Returns the fields that a feature list can be filtered by. */
@@ -27,7 +27,7 @@ export function FilterBar({ layer, filter, onChooseField }) {
   async function chooseField() {
     const choices = fields.map((field) => ({
       value: field,
-      label: field.label,
+      label: getDistinctLabel({ layer, field }),
     }));
     onChooseField(
       fields.length === 1
@@ -39,7 +39,7 @@ export function FilterBar({ layer, filter, onChooseField }) {
   const field = fields.find(({ name }) => name === filter?.fieldName);
   const text =
     field &&
-    `${field.label}: ${formatFieldValue({ field, value: filter.value, keyLists: manifest.keyLists }) || "Not set"}`;
+    `${getDistinctLabel({ layer, field })}: ${formatFieldValue({ field, value: filter.value, keyLists: manifest.keyLists }) || "Not set"}`;
   return (
     <View style={styles.bar}>
       <View style={styles.box}>

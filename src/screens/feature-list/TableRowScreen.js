@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent } from "react";
 
 import { Screen } from "../../components/Screen.js";
@@ -9,6 +10,7 @@ import {
 } from "../../contexts/WorkspaceContext.js";
 import { getFeatureTitle } from "../../lib/feature-text.js";
 import { DraftForm } from "../form/DraftForm.js";
+import { useCancelEditing } from "../form/use-cancel-editing.js";
 import { useGoBack } from "../hooks/use-go-back.js";
 import { FeatureActions } from "../records/FeatureActions.js";
 import { FeatureDetail } from "../records/FeatureDetail.js";
@@ -24,6 +26,9 @@ export function TableRowScreen() {
   const feature = layer && mapSource.getFeature(layerId, id);
 
   const isGone = !feature && !isEditing;
+  // iOS's back swipe would leave the draft open behind the list, where it blocks every other edit.
+  usePreventRemove(isEditing, useCancelEditing());
+
   const leaveScreen = useEffectEvent(goBack);
   useEffect(() => {
     if (isGone) leaveScreen();

@@ -7,14 +7,15 @@ import {
   useDraftState,
   useWorkspace,
 } from "../../contexts/WorkspaceContext.js";
-import { hasDraftChanges } from "../../lib/editing/draft.js";
 import { canSwitchEditor } from "../../lib/editing/edit-permissions.js";
 import { useBackButton } from "../hooks/use-back-button.js";
+import { useCancelEditing } from "./use-cancel-editing.js";
 
 /** The bar of both editors: Cancel, the other editor, and Save. */
 export function DraftButtons() {
-  const { confirmAction, showToast } = useApp().feedbackStore;
+  const { showToast } = useApp().feedbackStore;
   const { draftStore } = useWorkspace();
+  const cancelEditing = useCancelEditing();
   const { isForm, isNew, canSwitch, hasErrors, isBusy } = useDraftState(
     useShallow(({ draft, layer, errors, isBusy }) => ({
       isForm: draft?.step === "form",
@@ -24,17 +25,6 @@ export function DraftButtons() {
       isBusy,
     })),
   );
-
-  async function cancelEditing() {
-    const isConfirmed =
-      !hasDraftChanges(draftStore.getState().draft) ||
-      (await confirmAction({
-        title: "Discard your changes?",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-      }));
-    if (isConfirmed) await draftStore.discardDraft();
-  }
 
   async function saveDraft() {
     if (await draftStore.saveDraft()) showToast("Saved on this device");

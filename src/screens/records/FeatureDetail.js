@@ -10,7 +10,7 @@ import { ScrollContent } from "../../components/ScrollContent.js";
 import { colors, typography } from "../../components/theme.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { getEditPermissions } from "../../lib/editing/edit-permissions.js";
-import { formatFieldValue } from "../../lib/feature-text.js";
+import { formatFieldValue, getDistinctLabel } from "../../lib/feature-text.js";
 
 const MAX_SHOWN_EMPTY_COUNT = 5;
 
@@ -55,7 +55,9 @@ export function FeatureDetail({ layer, feature }) {
           });
           return (
             <View key={field.name} style={styles.row}>
-              <Text style={styles.label}>{field.label}</Text>
+              <Text style={styles.label}>
+                {getDistinctLabel({ layer, field })}
+              </Text>
               <Text
                 selectable
                 style={[styles.value, !text && styles.emptyValue]}

@@ -12,6 +12,7 @@ import {
   findDuplicateValues,
   isRecordTooLarge,
   validateDraftGeometry,
+  validateNoteText,
 } from "../../lib/editing/validate-draft.js";
 
 /**
@@ -50,13 +51,14 @@ export function createSaveAction({
         listFieldNames(field.defaultValue).length > 0,
     );
     const { draft, layer, errors } = store.getState();
-    if (!layer) return true;
     // With locked attributes, the user could not mend an error in the form.
-    if (draft.base && layer.locks?.attributes) return true;
-    const allErrors = new Map([
-      ...findDuplicateValues({ draft, layer, mapSource }),
-      ...errors,
-    ]);
+    if (draft.base && layer?.locks?.attributes) return true;
+    const allErrors = layer
+      ? new Map([
+          ...findDuplicateValues({ draft, layer, mapSource }),
+          ...errors,
+        ])
+      : validateNoteText(draft);
     if (allErrors.size === 0) return true;
     setStep("form");
     store.setState({ errors: allErrors });

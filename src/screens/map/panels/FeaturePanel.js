@@ -1,6 +1,11 @@
+import { useRouter } from "expo-router";
+
+import { IconButton } from "../../../components/IconButton.js";
+import { ListIcon } from "../../../components/icons.js";
 import { Sheet } from "../../../components/Sheet.js";
 import {
   useRecords,
+  useViewState,
   useWorkspace,
 } from "../../../contexts/WorkspaceContext.js";
 import { getFeatureTitle } from "../../../lib/feature-text.js";
@@ -11,7 +16,9 @@ import { MissingRecord } from "../../records/MissingRecord.js";
 
 /** Feature detail, as a sheet. */
 export function FeaturePanel({ layerId, id, onClose }) {
+  const router = useRouter();
   const { manifest, getLayer } = useWorkspace();
+  const isListed = useViewState((state) => state.listLayerId === layerId);
   const layer = getLayer(layerId);
   const feature = useRecords().mapSource.getFeature(layerId, id);
   if (!layer || !feature) {
@@ -34,6 +41,15 @@ export function FeaturePanel({ layerId, id, onClose }) {
         layer.name,
         feature.author && `changed by ${feature.author}`,
       )}
+      headerButtons={
+        isListed && (
+          <IconButton
+            icon={ListIcon}
+            label={`Back to the ${layer.name} list`}
+            onPress={() => router.navigate("/features")}
+          />
+        )
+      }
       actions={
         <FeatureActions
           layer={layer}
