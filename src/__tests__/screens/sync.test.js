@@ -105,6 +105,27 @@ test("a conflict names the other author and draws both geometries", async () => 
   expect(screen.UNSAFE_getAllByType(GeometryPreview)).toHaveLength(2);
 });
 
+test("a geometry conflict says how far apart the two are", async () => {
+  const coordinates = [
+    createPoint(0, 0).coordinates,
+    createPoint(100, 20).coordinates,
+  ];
+  await causeConflict({ geometry: { type: "LineString", coordinates } });
+  expect(screen.getByText("Geometry, about 20.0 m apart")).toBeVisible();
+});
+
+test("a conflict's feature opens on the map", async () => {
+  await causeConflict({ attributes: { remark: "Flushed" } });
+  await pressButton("P-1");
+  expect(await screen.findByText("conflict: resolve it in Sync")).toBeVisible();
+});
+
+test("a failed run is shown as an attempt, not as the last sync", async () => {
+  await renderMap({ conditions: { isOnline: false } });
+  await syncFromMap();
+  expect(screen.getByText(/^Last sync attempt:/)).toBeVisible();
+});
+
 test("case S3: an edit of a deleted feature is a conflict that Keep mine resolves", async () => {
   const { server } = await causeConflict({ deleted: true });
   await resolveAndSync("Keep mine");

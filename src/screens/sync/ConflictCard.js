@@ -8,6 +8,7 @@ import { useApp } from "../../contexts/AppContext.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { ItemRow } from "../records/ItemRow.js";
 import { DifferenceRow } from "./DifferenceRow.js";
+import { useShowPendingItem } from "./use-show-pending-item.js";
 
 const RESOLUTION_TOASTS = {
   mine: "Kept yours. Sync again to send.",
@@ -19,6 +20,7 @@ const RESOLUTION_TOASTS = {
 export function ConflictCard({ item, conflict }) {
   const { runAction, showToast } = useApp().feedbackStore;
   const { replica, getLayer } = useWorkspace();
+  const showItem = useShowPendingItem(item);
   const [userChoices, setUserChoices] = useState({});
   const { differences, serverVersion } = conflict;
   const canMerge = differences.every(({ kind }) => kind !== "deleted");
@@ -42,6 +44,7 @@ export function ConflictCard({ item, conflict }) {
       <ItemRow
         item={item}
         detail={`also ${serverVersion.deleted ? "deleted" : "changed"} by ${serverVersion.author}`}
+        onPress={showItem}
       />
       <View style={styles.body}>
         <View style={styles.columns}>

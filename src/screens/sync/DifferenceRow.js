@@ -1,22 +1,34 @@
+import { useMemo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import { GeometryPreview } from "../../components/GeometryPreview.js";
 import { CircleCheckIcon, CircleIcon } from "../../components/icons.js";
 import { colors, sizes, typography } from "../../components/theme.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
-import { formatFieldValue } from "../../lib/feature-text.js";
+import { estimateOffsetMeters } from "../../lib/editing/estimate-offset-meters.js";
+import { formatFieldValue, getDistinctLabel } from "../../lib/feature-text.js";
+import { formatLength } from "../../lib/formatting.js";
 
 const KIND_LABELS = { geometry: "Geometry", text: "Text", deleted: "Change" };
 
 /** One differing field of a conflict. With `onChoose(side)`, the user picks the side that a merge keeps. */
 export function DifferenceRow({ difference, layer, choice, onChoose }) {
   const { keyLists } = useWorkspace().manifest;
-  const { kind, name } = difference;
+  const { kind, name, mine, server } = difference;
   const field = (kind === "attribute" &&
     layer?.fields.find((candidate) => candidate.name === name)) || {
     type: "text",
     label: KIND_LABELS[kind] ?? name,
   };
+  const label = getDistinctLabel({ layer, field });
+  // The previews have no scale, so a shift of 10 cm looks like one of 100 m.
+  const offsetText = useMemo(
+    () =>
+      kind === "geometry" && mine && server
+        ? `, about ${formatLength(estimateOffsetMeters(mine, server))} apart`
+        : "",
+    [kind, mine, server],
+  );
 
   function formatValue(value) {
     if (kind === "deleted") return value ? "Deleted" : "Edited";
@@ -31,7 +43,7 @@ export function DifferenceRow({ difference, layer, choice, onChoose }) {
     return (
       <Pressable
         role="radio"
-        aria-label={`${field.label}, ${side}: ${formatValue(value)}`}
+        aria-label={`${label}, ${side}: ${formatValue(value)}`}
         aria-checked={isChosen}
         disabled={!onChoose}
         onPress={() => onChoose(side)}
@@ -58,8 +70,8 @@ export function DifferenceRow({ difference, layer, choice, onChoose }) {
 
   return (
     <View style={styles.difference}>
-      <Text style={typography.caption}>{field.label}</Text>
-      <View role="radiogroup" aria-label={field.label} style={styles.sides}>
+      <Text style={typography.caption}>{label + offsetText}</Text>
+      <View role="radiogroup" aria-label={label} style={styles.sides}>
         {renderSide("mine", "server")}
         {renderSide("server", "mine")}
       </View>

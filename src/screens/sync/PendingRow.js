@@ -5,19 +5,18 @@ import { colors } from "../../components/theme.js";
 import { useApp } from "../../contexts/AppContext.js";
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { describeError } from "../../lib/describe-error.js";
-import { useMapNavigation } from "../hooks/use-map-navigation.js";
 import { ItemRow } from "../records/ItemRow.js";
 import { useItemTitle } from "../records/use-item-title.js";
+import { useShowPendingItem } from "./use-show-pending-item.js";
 
 /** An unsynced feature or note, which can be opened or discarded alone. */
 export function PendingRow({ item }) {
   const { confirmAction, runAction } = useApp().feedbackStore;
   const { replica } = useWorkspace();
-  const { showOnMap } = useMapNavigation();
+  const showItem = useShowPendingItem(item);
   const title = useItemTitle(item);
-  const { deleted, serverVersion, geometry, error } = item.record;
+  const { deleted, serverVersion, error } = item.record;
   const changeLabel = serverVersion === 0 ? "new" : "changed";
-  const canOpen = !deleted && (item.type === "note" || item.layerId);
 
   async function confirmDiscard() {
     const isConfirmed = await confirmAction({
@@ -40,7 +39,7 @@ export function PendingRow({ item }) {
           onPress={() => runAction("Could not discard", confirmDiscard)}
         />
       }
-      onPress={canOpen ? () => showOnMap({ item, geometry }) : undefined}
+      onPress={showItem}
     >
       {error && <Badge tone="danger" label={describeError(error)} />}
     </ItemRow>
