@@ -17,6 +17,7 @@ import {
   syncFromMap,
   tapMap,
 } from "../../../test-support/jest/user-actions.js";
+import { AppError } from "../../lib/app-error.js";
 
 const ON_PIPE = getTestPosition(50, 0);
 const RECTANGLE = [
@@ -157,6 +158,21 @@ test("case F7: a pipe end snapped to a manhole takes its Z", async () => {
   await renderMap();
   await drawFeature("Pipes", [RECTANGLE[0], getTestPosition(-0.5, -0.5)]);
   expect(listVertices()[1]).toEqual([8, 48, 312.45]);
+});
+
+test("a damaged block under a new vertex leads to the error screen", async () => {
+  await renderMap();
+  const consoleError = jest
+    .spyOn(console, "error")
+    .mockImplementation(() => {});
+  getMapProps().source.queryFeatures = () => {
+    throw new AppError("damaged", "queryFeatures: the block is damaged");
+  };
+
+  await drawFeature("Pipes", [ON_PIPE]);
+
+  expect(await screen.findByText(/map file is damaged/)).toBeVisible();
+  consoleError.mockRestore();
 });
 
 test("a vertex does not snap while snapping is off", async () => {

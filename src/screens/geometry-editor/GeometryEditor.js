@@ -31,7 +31,6 @@ export function GeometryEditor() {
 
   return (
     <>
-      {!isFreehand && <Crosshair />}
       <ControlsLayout
         topBar={<EditorStatus />}
         topLeft={
@@ -63,6 +62,7 @@ export function GeometryEditor() {
           </View>
         }
       />
+      {!isFreehand && <Crosshair />}
     </>
   );
 }

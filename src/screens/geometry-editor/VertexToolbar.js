@@ -16,6 +16,7 @@ import {
 } from "../../contexts/WorkspaceContext.js";
 import { countVertices } from "../../lib/editing/shape.js";
 import { formatAccuracy } from "../../lib/formatting.js";
+import { useErrorForwarding } from "../hooks/use-error-forwarding.js";
 import { useLocationAccess } from "../hooks/use-location-access.js";
 import { useSnap } from "./use-snap.js";
 
@@ -28,6 +29,7 @@ export function VertexToolbar() {
   const { shapeStore, viewStore } = useWorkspace();
   const { shape, selectedVertex, undoShapes, redoShapes } = useShapeState();
   const snapPosition = useSnap();
+  const forwardErrors = useErrorForwarding();
   const requestLocationAccess = useLocationAccess();
   const isMoving =
     selectedVertex !== null ||
@@ -67,9 +69,11 @@ export function VertexToolbar() {
       <ToolButton
         icon={CrosshairIcon}
         label={isMoving ? "Move here" : "Add here"}
-        onPress={() =>
-          shapeStore.setVertex(snapPosition(viewStore.getState().camera.center))
-        }
+        onPress={forwardErrors(() =>
+          shapeStore.setVertex(
+            snapPosition(viewStore.getState().camera.center),
+          ),
+        )}
       />
       <ToolButton
         icon={LocateFixedIcon}

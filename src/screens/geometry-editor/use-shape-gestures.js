@@ -6,6 +6,7 @@ import {
   useWorkspace,
 } from "../../contexts/WorkspaceContext.js";
 import { listShapeHandles } from "../../lib/editing/shape-handles.js";
+import { useErrorForwarding } from "../hooks/use-error-forwarding.js";
 import { useSnap } from "./use-snap.js";
 
 /** Returns MapView's handles and gesture props while a shape is edited, and otherwise null. */
@@ -15,6 +16,7 @@ export function useShapeGestures() {
   const selectedVertex = useShapeState((state) => state.selectedVertex);
   const isFreehand = useShapeState((state) => state.isFreehand);
   const snapPosition = useSnap();
+  const forwardErrors = useErrorForwarding();
   const handles = useMemo(
     () => shape && listShapeHandles({ shape, selectedVertex }),
     [shape, selectedVertex],
@@ -25,11 +27,14 @@ export function useShapeGestures() {
     handles,
     handleColor: colors.selection,
     isFreehand,
-    onPress: ({ position }) => shapeStore.setVertex(snapPosition(position)),
+    onPress: forwardErrors(({ position }) =>
+      shapeStore.setVertex(snapPosition(position)),
+    ),
     onHandlePress: ({ id }) =>
       shapeStore.toggleHandle(handles.find((handle) => handle.id === id)),
-    onHandleDragEnd: ({ id, position }) =>
+    onHandleDragEnd: forwardErrors(({ id, position }) =>
       shapeStore.moveHandle({ id, position: snapPosition(position) }),
+    ),
     onFreehandEnd: ({ positions }) => shapeStore.applyStroke(positions),
   };
 }

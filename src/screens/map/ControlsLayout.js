@@ -29,9 +29,11 @@ export function ControlsLayout({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sidePanelWidth = useSidePanelWidth();
-  const isCovered = hasPanel && width < sizes.sidePanelMinWindowWidth;
   const right = hasPanel && sidePanelWidth > 0 ? sidePanelWidth : insets.right;
   const isShort = height - insets.top - insets.bottom < MIN_COLUMN_HEIGHT_DP;
+  // Beside a panel on a phone, the controls would hide the feature that it describes.
+  const isCovered =
+    hasPanel && (width < sizes.sidePanelMinWindowWidth || isShort);
   const groupStyle = [styles.group, isShort && styles.row];
 
   return (
@@ -43,8 +45,10 @@ export function ControlsLayout({
         <>
           <View style={styles.middle}>
             <View style={styles.leftColumn}>
-              <View style={styles.leftGroup}>{topLeft}</View>
-              <View style={styles.leftGroup}>
+              <View style={[styles.leftGroup, isShort && styles.row]}>
+                {topLeft}
+              </View>
+              <View style={styles.indicators}>
                 <SensorHints />
                 <MapScale screenWidthDp={width} />
               </View>
@@ -134,12 +138,8 @@ const styles = StyleSheet.create({
   leftGroup: { ...PASSES_TOUCHES, alignItems: "flex-start", gap: 8 },
   group: { ...PASSES_TOUCHES, gap: 8 },
   row: { flexDirection: "row" },
-  scale: {
-    pointerEvents: "none",
-    alignItems: "flex-start",
-    maxWidth: "100%",
-    gap: 4,
-  },
+  indicators: { pointerEvents: "none", alignItems: "flex-start", gap: 8 },
+  scale: { alignItems: "flex-start", maxWidth: "100%", gap: 4 },
   attribution: {
     ...typography.caption,
     fontSize: 12,

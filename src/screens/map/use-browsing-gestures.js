@@ -1,7 +1,6 @@
-import { useState } from "react";
-
 import { useWorkspace } from "../../contexts/WorkspaceContext.js";
 import { identifyItems } from "../../lib/identify-items.js";
+import { useErrorForwarding } from "../hooks/use-error-forwarding.js";
 import { useMapNavigation } from "../hooks/use-map-navigation.js";
 import { useOpenItem } from "./use-open-item.js";
 
@@ -10,9 +9,7 @@ export function useBrowsingGestures() {
   const { mapSource, recordsStore, viewStore } = useWorkspace();
   const { revealPosition } = useMapNavigation();
   const openItem = useOpenItem();
-  const [readError, setReadError] = useState(null);
-  // A damaged block would end the app if thrown from a handler. Thrown here, it reaches the error screen.
-  if (readError) throw readError;
+  const forwardErrors = useErrorForwarding();
 
   function openItemsAt(position) {
     const { camera, mode, visibleLayerIds: layerIds } = viewStore.getState();
@@ -35,13 +32,7 @@ export function useBrowsingGestures() {
   }
 
   return {
-    onPress({ position }) {
-      try {
-        openItemsAt(position);
-      } catch (error) {
-        setReadError(error);
-      }
-    },
+    onPress: forwardErrors(({ position }) => openItemsAt(position)),
     onLongPress: ({ position }) =>
       viewStore.openPanel({ type: "position", position }),
   };

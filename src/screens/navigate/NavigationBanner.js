@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   banner: {
     ...shadow,
     width: "100%",
+    flexShrink: 1,
     maxWidth: sizes.sidePanelWidth,
     borderRadius: sizes.radius,
     overflow: "hidden",
