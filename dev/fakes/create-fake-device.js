@@ -57,6 +57,7 @@ export function createFakeDevice({
   const system = {
     dpPerInch: 160,
     openSettings: async () => onOpenSettings(),
+    openLocationSettings: async () => onOpenSettings(),
     shareZipFile: async ({ path }) => onShare(path),
     keepScreenAwake: (transfer) => transfer(),
     watchForeground: (listener) =>

@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
-import { openSettings } from "expo-linking";
+import { openSettings, sendIntent } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import { AppState, BackHandler, Dimensions, Platform } from "react-native";
 
@@ -18,6 +18,12 @@ export function createSystemAdapter({ files }) {
   return {
     dpPerInch: Platform.isPad ? IPAD_DP_PER_INCH : PHONE_DP_PER_INCH,
     openSettings,
+
+    /** Opens the settings that change a location `access`. Android's page for the app has no switch for the services. */
+    openLocationSettings: (access) =>
+      Platform.OS === "android" && access === "servicesOff"
+        ? sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+        : openSettings(),
 
     /** Calls `listener(isForeground)`. Returns a function that unsubscribes. */
     watchForeground(listener) {

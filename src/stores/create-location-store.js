@@ -51,9 +51,12 @@ export function createLocationStore({ location, system }) {
     }
 
     async function checkSensor() {
-      store.setState({
-        isStale: store.getState().fix !== null && getCurrentFix() === null,
-      });
+      const { fix, isStale: wasStale } = store.getState();
+      const isStale = fix !== null && isExpired(fix);
+      store.setState({ isStale });
+      // On iOS a Core Location error ends the subscription, so it is renewed when the fix expires.
+      // Only once: restarting the receiver repeatedly would delay a cold fix.
+      if (isStale && !wasStale) stopFixes();
       const access = await location.getAccess();
       if (!isRunning) return;
       store.setState({ access });

@@ -1,12 +1,17 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { openSettings, sendIntent } from "expo-linking";
 import { shareAsync } from "expo-sharing";
-import { AppState, BackHandler } from "react-native";
+import { AppState, BackHandler, Platform } from "react-native";
 
 import { createSystemAdapter } from "../../adapters/create-system-adapter.js";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock("expo-linking", () => ({
+  openSettings: jest.fn(),
+  sendIntent: jest.fn(),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -32,6 +37,13 @@ test("shares a file with a MIME type and an iPad anchor", async () => {
       anchor: expect.any(Object),
     }),
   );
+});
+
+test("with location services off, opens the system's location page where the platform allows it", async () => {
+  await system.openLocationSettings("servicesOff");
+  expect(
+    Platform.OS === "android" ? sendIntent : openSettings,
+  ).toHaveBeenCalledTimes(1);
 });
 
 test("counts a system prompt as foreground", () => {

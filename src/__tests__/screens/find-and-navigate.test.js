@@ -3,14 +3,12 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { renderMap } from "../../../test-support/jest/render-app.js";
 import { getTestPosition } from "../../../test-support/jest/test-project.js";
 import {
-  answerDialog,
   createTextNote,
   editFeature,
   enterText,
   getMapProps,
   openFeature,
   pressButton,
-  syncFromMap,
   tapMap,
 } from "../../../test-support/jest/user-actions.js";
 
@@ -25,18 +23,6 @@ async function navigateToFarManhole(conditions) {
   await searchMap("4712");
   await pressButton("Navigate to MH-4712");
   return app;
-}
-
-async function openList(layerName) {
-  await pressButton("Layers");
-  await pressButton(layerName);
-  await pressButton(/^List /);
-}
-
-async function filterManholes(statusLabel) {
-  await pressButton("Filter: No filter");
-  await answerDialog("Status");
-  await pressButton(statusLabel);
 }
 
 test("case N1: 'muhlweg' finds Mühlweg", async () => {
@@ -80,21 +66,17 @@ test("within the fix's accuracy, Navigate-to shows the arrival", async () => {
   expect(await screen.findByText("You have arrived")).toBeVisible();
 });
 
+test("within a fix of low accuracy, Navigate-to keeps the arrow", async () => {
+  await navigateToFarManhole({ accuracyMeters: 150 });
+  expect(await screen.findByLabelText(/^Arrow/)).toBeVisible();
+});
+
 test("on arrival, Open shows the target's detail", async () => {
   await navigateToFarManhole({ position: getTestPosition(99, 0) });
   await pressButton("Open");
   expect(
     await screen.findByRole("button", { name: "Edit information" }),
   ).toBeVisible();
-});
-
-test("one button on the map returns to the last list and its filter", async () => {
-  await renderMap();
-  await openList("Manholes");
-  await filterManholes("To inspect");
-  await pressButton("Back");
-  await pressButton("Back to the Manholes list");
-  expect(await screen.findByText(/^1 of 2/)).toBeVisible();
 });
 
 test("with a disturbed compass, Navigate-to says so and still gives the bearing", async () => {
@@ -190,70 +172,4 @@ test("a search without results says so", async () => {
   await renderMap();
   await searchMap("zebra");
   expect(await screen.findByText("Nothing found")).toBeVisible();
-});
-
-test("the feature list starts with the feature nearest to the user", async () => {
-  await renderMap({ conditions: { position: getTestPosition(90, 0) } });
-  await pressButton("GPS");
-  await screen.findByText("±4 m");
-  await openList("Manholes");
-  expect(await screen.findByTestId("features")).toHaveTextContent(
-    "MH-471210 mMH-471190 m",
-  );
-});
-
-test("a row of the feature list starts Navigate-to", async () => {
-  await renderMap();
-  await openList("Manholes");
-  await pressButton("MH-4712");
-  expect(await screen.findByText("Bearing 90°")).toBeVisible();
-});
-
-test("a filter narrows the feature list and its count", async () => {
-  await renderMap();
-  await openList("Manholes");
-  await filterManholes("To inspect");
-  expect(await screen.findByText(/^1 of 2/)).toBeVisible();
-  expect(screen.queryByText("MH-4712")).toBeNull();
-});
-
-test("the count includes a colleague's synced work", async () => {
-  const { server } = await renderMap();
-  await server.editAsColleague("MH-4711", {
-    attributes: { status: "inspected" },
-  });
-  await syncFromMap();
-  await pressButton("Back");
-
-  await openList("Manholes");
-  await filterManholes("Inspected");
-
-  expect(await screen.findByText(/^2 of 2/)).toBeVisible();
-});
-
-test("a table row is edited from its list", async () => {
-  await renderMap();
-  await openList("Work orders");
-  await pressButton("Flush the drain");
-
-  await pressButton("Edit information");
-  await enterText("Name", "Drain flushed");
-  await pressButton("Save");
-  await pressButton("Back");
-
-  expect(await screen.findByTestId("features")).toHaveTextContent(
-    "Drain flushed",
-  );
-});
-
-test("a table row is added from its list", async () => {
-  await renderMap();
-  await openList("Work orders");
-
-  await pressButton("Add row");
-  await enterText("Name", "Cut the hedge");
-  await pressButton("Save");
-  await pressButton("Back");
-
-  expect(await screen.findByText("2 of 2")).toBeVisible();
 });

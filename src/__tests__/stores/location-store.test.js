@@ -11,7 +11,7 @@ async function startGps() {
   const store = createLocationStore(services);
   const releaseSensor = store.retainSensor();
   await store.requestAccess();
-  return { store, conditions, releaseSensor };
+  return { store, conditions, releaseSensor, location: services.location };
 }
 
 test("a fix goes stale when the signal is lost", async () => {
@@ -19,6 +19,14 @@ test("a fix goes stale when the signal is lost", async () => {
   conditions.setState({ position: null });
   await jest.advanceTimersByTimeAsync(13_000);
   expect(describeLocationState(store.getState())).toMatch(/GPS signal lost/);
+});
+
+test("a subscription that stops reporting is renewed once", async () => {
+  const { conditions, location } = await startGps();
+  const watchFixes = jest.spyOn(location, "watchFixes");
+  conditions.setState({ position: null });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(watchFixes).toHaveBeenCalledTimes(1);
 });
 
 test("location services that are turned off during use are noticed", async () => {

@@ -1,6 +1,7 @@
 import { formatAccuracy } from "../formatting.js";
 
-const LOW_ACCURACY_METERS = 50;
+/** A fix with a larger accuracy radius has "low accuracy". */
+export const LOW_ACCURACY_METERS = 50;
 
 /** Says why there are no fixes, for each `access` value that blocks them. */
 export const ACCESS_PROBLEMS = {

@@ -21,9 +21,8 @@ export function useLocationAccess() {
         choices,
       })
     ) {
-      await feedbackStore.runAction(
-        "Could not open the settings",
-        services.system.openSettings,
+      await feedbackStore.runAction("Could not open the settings", () =>
+        services.system.openLocationSettings(access),
       );
     }
     return false;

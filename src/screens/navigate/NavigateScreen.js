@@ -151,10 +151,8 @@ function LiveArrow({ bearingDegrees, sizeDp }) {
 
 function MissingFix() {
   const { services, locationStore } = useApp();
-  const problem = useStore(
-    locationStore,
-    (state) => ACCESS_PROBLEMS[state.access],
-  );
+  const access = useStore(locationStore, (state) => state.access);
+  const problem = ACCESS_PROBLEMS[access];
   return (
     <EmptyState
       icon={problem ? LocateOffIcon : LocateIcon}
@@ -164,7 +162,10 @@ function MissingFix() {
       }
     >
       {problem && (
-        <Button label="Open settings" onPress={services.system.openSettings} />
+        <Button
+          label="Open settings"
+          onPress={() => services.system.openLocationSettings(access)}
+        />
       )}
     </EmptyState>
   );

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 
 import { useApp } from "../../contexts/AppContext.js";
 import { useViewState } from "../../contexts/WorkspaceContext.js";
+import { LOW_ACCURACY_METERS } from "../../lib/navigation/describe-location.js";
 import {
   getBearingDegrees,
   getDistanceMeters,
@@ -15,11 +16,14 @@ export function useGuidance() {
 
   const target = [navTarget.lon, navTarget.lat];
   const distanceMeters = getDistanceMeters(fix.position, target);
+  const accuracyMeters = fix.accuracyMeters ?? 0;
   const guidance = {
     distanceMeters,
     bearingDegrees: getBearingDegrees(fix.position, target),
     accuracyMeters: fix.accuracyMeters,
-    hasArrived: distanceMeters <= (fix.accuracyMeters ?? 0),
+    // A fix of low accuracy covers targets that are still streets away.
+    hasArrived:
+      accuracyMeters <= LOW_ACCURACY_METERS && distanceMeters <= accuracyMeters,
   };
   return { navTarget, guidance };
 }
