@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from "../../src/lib/navigation/great-circle.js";
+import { RADIANS_PER_DEGREE } from "@fieldpeg/common/map/mercator.js";
 
 const READING_INTERVAL_MS = 60;
 

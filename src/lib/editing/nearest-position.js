@@ -1,9 +1,7 @@
+import { RADIANS_PER_DEGREE } from "@fieldpeg/common/map/mercator.js";
 import { getGeometryParts } from "@fieldpeg/common/map/geometry-parts.js";
 
-import {
-  getDistanceMeters,
-  RADIANS_PER_DEGREE,
-} from "../navigation/great-circle.js";
+import { getDistanceMeters } from "../navigation/great-circle.js";
 
 /** Returns the `{ start, end }` segments of a GeoJSON geometry. A point is a segment of zero length. */
 export function listGeometrySegments(geometry) {

@@ -1,5 +1,6 @@
+import { RADIANS_PER_DEGREE } from "@fieldpeg/common/map/mercator.js";
+
 import { getMetersPerDp } from "../map/camera.js";
-import { RADIANS_PER_DEGREE } from "../navigation/great-circle.js";
 import {
   findNearestOnSegments,
   listGeometrySegments,

@@ -1,7 +1,6 @@
-const EARTH_RADIUS_METERS = 6_371_008;
+import { RADIANS_PER_DEGREE } from "@fieldpeg/common/map/mercator.js";
 
-/** Multiplies degrees into radians. */
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+const EARTH_RADIUS_METERS = 6_371_008;
 
 /** Returns `degrees` in the range [0, 360). */
 export function normalizeDegrees(degrees) {

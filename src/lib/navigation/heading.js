@@ -1,10 +1,7 @@
+import { RADIANS_PER_DEGREE } from "@fieldpeg/common/map/mercator.js";
 import geomagnetism from "geomagnetism";
 
-import {
-  getTurnDegrees,
-  normalizeDegrees,
-  RADIANS_PER_DEGREE,
-} from "./great-circle.js";
+import { getTurnDegrees, normalizeDegrees } from "./great-circle.js";
 
 // The Earth's field is 22 to 67 µT. A reading far outside that range comes from
 // nearby metal or an uncalibrated sensor.
