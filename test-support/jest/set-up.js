@@ -21,3 +21,6 @@ Object.assign(globalThis, {
   Blob: globalThis.nodeHost.Blob,
   FormData: globalThis.nodeHost.FormData,
 });
+
+// React captures a stack trace for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;

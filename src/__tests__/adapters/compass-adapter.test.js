@@ -5,7 +5,11 @@ import { Platform } from "react-native";
 import { createCompassAdapter } from "../../adapters/create-compass-adapter.js";
 
 jest.mock("expo-screen-orientation");
-jest.mock("expo-sensors");
+jest.mock("expo-sensors", () => ({
+  Accelerometer: { setUpdateInterval: jest.fn() },
+  DeviceMotion: { setUpdateInterval: jest.fn() },
+  Magnetometer: { setUpdateInterval: jest.fn() },
+}));
 
 /** Watches a phone that lies face up, turned 90° counter-clockwise, as this platform reports it. */
 async function watchLandscapePhone() {

@@ -39,7 +39,9 @@ test.each([0, 90, 180, 270])(
       screenRotationDegrees,
     });
     await screen.findByText("100 m");
-    await waitFor(() => expect(screen.queryByText(/No compass/)).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText(/No compass/)).not.toBeOnTheScreen(),
+    );
     expect(
       screen.getByLabelText(/^Arrow, (89|90|91)° clockwise/),
     ).toBeVisible();

@@ -28,7 +28,9 @@ async function causeConflict(colleagueChanges) {
 
 async function resolveAndSync(buttonName) {
   await pressButton(buttonName);
-  await waitFor(() => expect(screen.queryByTestId("conflict")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByTestId("conflict")).not.toBeOnTheScreen(),
+  );
   expect(await runSync()).toBe("ok");
 }
 
