@@ -7,7 +7,9 @@ function listPlacements(container, group, addNote) {
     if (element.name === "attributeEditorContainer") {
       if (isTrue(visibilityExpressionEnabled))
         addNote("Conditional form groups are always shown.");
-      return listPlacements(element, name || group, addNote);
+      // A nested group's own name, such as "1", means little without its tab's.
+      const path = [group, name].filter(Boolean).join(" · ");
+      return listPlacements(element, path || group, addNote);
     }
     if (element.name === "attributeEditorRelation")
       addNote(

@@ -57,6 +57,16 @@ test("a drag-and-drop form orders and groups its fields, and hides the others", 
   );
 });
 
+test("a nested group's heading includes its tab's name", async (t) => {
+  const { fields } = await buildQgisLayer(
+    t,
+    `<editorlayout>tablayout</editorlayout><attributeEditorForm>
+    <attributeEditorContainer name="Size"><attributeEditorContainer name="1"><attributeEditorField name="height"/>
+    </attributeEditorContainer></attributeEditorContainer></attributeEditorForm>`,
+  );
+  assert.equal(fields[0].group, "Size · 1");
+});
+
 test("a field that is not editable is read-only", async (t) => {
   assert.equal(
     (
