@@ -58,7 +58,12 @@ export async function publishProject({
       tables: [],
     };
     rollBackJournals({ files, projectDirectory, tables: known.tables });
-    project = await loadProject({ projectDirectory, environment, settings });
+    project = await loadProject({
+      projectDirectory,
+      environment,
+      settings,
+      output: context.output,
+    });
     if (project.publishBlockers.length > 0)
       throw new CommandError(project.publishBlockers.join(" "));
     checkRenamedSources({ project, publication: known });
