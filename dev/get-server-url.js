@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { NativeModules, Platform } from "react-native";
 
 /**
  * Returns the URL of the development server, which runs on the same host as Metro.
@@ -7,10 +7,16 @@ import { Platform } from "react-native";
  */
 export function getServerUrl() {
   const port = process.env.EXPO_PUBLIC_SERVER_PORT;
-  if (Platform.OS !== "web")
-    return `http://${Constants.expoConfig.hostUri.split(":")[0]}:${port}`;
-  return (
-    localStorage.getItem("preview-server-url") ??
-    `http://${location.hostname}:${port}`
-  );
+  if (Platform.OS === "web") {
+    return (
+      localStorage.getItem("preview-server-url") ??
+      `http://${location.hostname}:${port}`
+    );
+  }
+  // Only Expo Go has a hostUri. A development build knows Metro from its bundle's URL.
+  const { hostUri } = Constants.expoConfig;
+  const metroUrl = hostUri
+    ? `http://${hostUri}`
+    : NativeModules.SourceCode.getConstants().scriptURL;
+  return `http://${new URL(metroUrl).hostname}:${port}`;
 }
